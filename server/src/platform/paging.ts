@@ -1,0 +1,60 @@
+import type { Page, PageQuery } from '@matchmaking/contract';
+import { lt, type Column, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { invalid } from './refusal';
+import type { Work } from './work';
+
+/** Cursors are sealed: positions and scores would tell a client about rows that it may not see. */
+export function writeCursor(work: Work, position: unknown): string {
+  return work.services.secrets.seal(JSON.stringify({ position }));
+}
+
+export function readCursor<Position>(
+  work: Work,
+  { cursor }: PageQuery,
+  shape: z.ZodType<Position>,
+): Position | undefined {
+  if (!cursor) return undefined;
+  try {
+    return z.object({ position: shape }).parse(JSON.parse(work.services.secrets.open(cursor))).position;
+  } catch {
+    throw invalid('cursor', 'This list has moved on. Refresh it to start again.');
+  }
+}
+
+/** A page from rows that were fetched with `limit + 1`. */
+export function pageFrom<Row>(
+  work: Work,
+  { limit }: PageQuery,
+  rows: Row[],
+  positionOf: (row: Row) => unknown,
+): Page<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: last ? writeCursor(work, positionOf(last)) : null };
+}
+
+/** Pages a newest-first list. `fetch` applies the condition, orders by `seq` descending, and takes `count`. */
+export async function newestFirst<Row extends { seq: number }>(
+  work: Work,
+  query: PageQuery,
+  seq: Column,
+  fetch: (olderThanCursor: SQL | undefined, count: number) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const after = readCursor(work, query, z.number());
+  const rows = await fetch(after === undefined ? undefined : lt(seq, after), query.limit + 1);
+  return pageFrom(work, query, rows, (row) => row.seq);
+}
+
+/** Pages a list whose order changes as it is used, so that no key marks a place in it. */
+export async function byOffset<Row>(
+  work: Work,
+  query: PageQuery,
+  fetch: (offset: number, count: number) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const offset = readCursor(work, query, z.int().nonnegative()) ?? 0;
+  return pageFrom(work, query, await fetch(offset, query.limit + 1), () => offset + query.limit);
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, present: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(present), nextCursor: page.nextCursor };
+}
