@@ -1,0 +1,155 @@
+import { LIMITS, type Degree } from '@matchmaking/contract';
+import type { MemberWork } from '../members/member';
+import { only } from '../platform/database/statement';
+import { notFound } from '../platform/refusal';
+import {
+  dealingsWith,
+  factsByIds,
+  factsBySlots,
+  pastTies,
+  type Dealing,
+  type PairFacts,
+  type PairViewpoint,
+  type ProfileFacts,
+} from './facts';
+
+/** `veiled` shows an age and a city, and nothing else. */
+export type Sight = 'none' | 'veiled' | 'full';
+
+/** A profile as the signed-in member stands with it. Show nothing of it unless `sight` allows. */
+export interface Sighting extends ProfileFacts, PairFacts {
+  sight: Sight;
+  /** The signed-in member's own distance from its holder. */
+  degree: Degree | null;
+  /** The viewer holds or represents it. */
+  isMine: boolean;
+  /** Its visibility admits the viewer, and no block stands in the way. */
+  admitsViewer: boolean;
+  /** The same for the acting profile's holder; true when the viewer acts for none. */
+  admitsActing: boolean;
+}
+
+function viewpointOf({ member, now }: MemberWork, acting: ProfileFacts | undefined): PairViewpoint {
+  return {
+    viewerId: member.id,
+    viewerKey: member.numberKey,
+    actingId: acting?.id ?? null,
+    actingSubjectKey: acting?.subjectKey ?? null,
+    actingHolderKey: acting?.holderKey ?? null,
+    now,
+  };
+}
+
+function admits(profile: ProfileFacts & PairFacts, degree: Degree | null | undefined): boolean {
+  const listed = profile.state === 'published' && !profile.awaitsSubject && profile.holderActive;
+  return (
+    listed && !profile.blocksViewer && !profile.blocksActing && !!degree && degree <= profile.visibleDegree
+  );
+}
+
+/** Undefined when only an approach between the two could show it. */
+function sightWithoutDealings(work: MemberWork, profile: Omit<Sighting, 'sight'>): Sight | undefined {
+  const { member } = work;
+  if (profile.holderId === member.id) return 'full';
+  if (!profile.holderActive || profile.blocksViewer) return 'none';
+  if (profile.delegateRole) return 'full';
+  if (profile.blocksActing) return 'none';
+  // A digit can be mistyped: the number's owner previews it only when the birth date is theirs too.
+  if (profile.subjectKey === member.numberKey && profile.birthDate === member.birthDate) return 'full';
+  return profile.admitsViewer && profile.admitsActing && !profile.markedMeFamily ? 'full' : undefined;
+}
+
+/** An introduction must not show someone to a person whom they chose to hide from, until they accept it. */
+function sightThrough(dealing: Dealing, profile: Sighting): Sight {
+  if (!dealing.isOpenIntroduction || dealing.hasAccepted || dealing.viewerCarries) return 'full';
+  return dealing.isSideA && profile.visibleDegree === LIMITS.maxDegree ? 'full' : 'veiled';
+}
+
+async function judge(
+  work: MemberWork,
+  acting: ProfileFacts | undefined,
+  profiles: (ProfileFacts & PairFacts)[],
+  knownDegrees?: (Degree | null)[],
+): Promise<{ sightings: Sighting[]; undecided: Sighting[] }> {
+  const graph = await work.network();
+  const nodes = profiles.map((profile) => profile.holderNode);
+  const degrees = knownDegrees ?? graph.degreesFrom(work.member.node, nodes);
+  const forAnother = acting && acting.holderId !== work.member.id;
+  const holderDegrees = forAnother ? graph.degreesFrom(acting.holderNode, nodes) : degrees;
+
+  const undecided: Sighting[] = [];
+  const sightings = profiles.map((profile, place) => {
+    const sighting = Object.assign(profile, {
+      sight: 'none' as Sight,
+      degree: degrees[place] ?? null,
+      isMine: profile.holderId === work.member.id || profile.delegateRole !== null,
+      admitsViewer: admits(profile, degrees[place]),
+      admitsActing: !acting || admits(profile, holderDegrees[place]),
+    });
+    const sight = sightWithoutDealings(work, sighting);
+    if (sight) sighting.sight = sight;
+    else undecided.push(sighting);
+    return sighting;
+  });
+  return { sightings, undecided };
+}
+
+/** The one policy on who may see a profile, its photos included. Removed and unknown ids are left out. */
+export async function examine(
+  work: MemberWork,
+  ids: readonly string[],
+  acting?: ProfileFacts,
+): Promise<Map<string, Sighting>> {
+  if (ids.length === 0) return new Map();
+  const profiles = await factsByIds(work.db, { ...viewpointOf(work, acting), keys: ids });
+  const { sightings, undecided } = await judge(work, acting, profiles);
+  const byId = new Map(sightings.map((sighting) => [sighting.id, sighting]));
+  if (undecided.length === 0) return byId;
+
+  const viewer = { viewerId: work.member.id, now: work.now };
+  for (const dealing of await dealingsWith(work.db, { ...viewer, ids: undecided.map(({ id }) => id) })) {
+    const sighting = byId.get(dealing.profileId);
+    if (sighting && sighting.sight !== 'full') sighting.sight = sightThrough(dealing, sighting);
+  }
+  return byId;
+}
+
+/**
+ * The same policy for cards that the index proposes, by slot. Approaches under way show no one in a
+ * feed, so they are not consulted. `degreeOf` gives the viewer's distance from a holder's node.
+ */
+export async function examineSlots(
+  work: MemberWork,
+  slots: readonly number[],
+  acting: ProfileFacts,
+  degreeOf: (holderNode: number) => Degree | null,
+): Promise<Map<number, Sighting>> {
+  const profiles = await factsBySlots(work.db, { ...viewpointOf(work, acting), keys: slots });
+  const degrees = profiles.map((profile) => degreeOf(profile.holderNode));
+  const { sightings } = await judge(work, acting, profiles, degrees);
+  return new Map(sightings.map((sighting) => [sighting.slot, sighting]));
+}
+
+/** Whether a profile belongs in the acting profile's feed, filters and `seeking` apart. */
+export function belongsInFeed(work: MemberWork, profile: Sighting): boolean {
+  const hiddenByMark = profile.markedMeFamily || (profile.myMark !== null && profile.myMark !== 'shortlist');
+  const isViewer = profile.subjectKey === work.member.numberKey;
+  return profile.admitsViewer && profile.admitsActing && !hiddenByMark && !isViewer;
+}
+
+/** A profile that the member may see in full; anything else is not found. */
+export async function see(work: MemberWork, id: string, acting?: ProfileFacts): Promise<Sighting> {
+  const sighting = (await examine(work, [id], acting)).get(id);
+  if (sighting?.sight !== 'full') throw notFound();
+  return sighting;
+}
+
+/** A profile that the member may block or report: one they see, or have dealt with. Mind its `sight`. */
+export async function recall(work: MemberWork, id: string): Promise<Sighting> {
+  const sighting = (await examine(work, [id])).get(id);
+  if (!sighting) throw notFound();
+  if (sighting.sight !== 'none') return sighting;
+  const { represented, met } = only(await pastTies(work.db, { viewerId: work.member.id, profileId: id }));
+  if (!represented && !met) throw notFound();
+  return sighting;
+}

@@ -1,0 +1,71 @@
+import type { Topic } from '@matchmaking/contract';
+import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
+import { sessions } from '../auth/tables';
+import { statement } from '../platform/database/statement';
+import type { Alert } from '../platform/services';
+import type { Work } from '../platform/work';
+import { members } from './tables';
+
+type MemberIds = readonly (string | null | undefined)[];
+
+function distinct(memberIds: MemberIds): string[] {
+  return [...new Set(memberIds.filter((id) => typeof id === 'string'))];
+}
+
+/** After the commit, tells these members' devices to fetch some reads again. */
+export function tell(work: Work, memberIds: MemberIds, topics: readonly Topic[]): void {
+  const audience = distinct(memberIds);
+  if (audience.length === 0) return;
+  work.afterCommit(() => work.services.realtime.emit(audience, 'changed', { topics: [...topics] }));
+}
+
+const teamOf = statement<
+  { profileIds: readonly string[]; carrierIds: string[] | null },
+  { memberId: string }
+>(
+  'team_of_profiles',
+  ({ profileIds, carrierIds }) => sql`
+    select holder_id as "memberId" from profiles where id = any(${profileIds})
+    union
+    select delegate_id from representations
+    where profile_id = any(${profileIds}) and state = 'active'
+      and (role = 'helper' or ${carrierIds}::uuid[] is null or delegate_id = any(${carrierIds}))`,
+);
+
+/** `tell` for profiles' holders and delegates. Given `carriers`, other brokers are left out. */
+export async function tellTeams(
+  work: Work,
+  profileIds: readonly string[],
+  topics: readonly Topic[],
+  carriers?: MemberIds,
+): Promise<void> {
+  if (profileIds.length === 0) return;
+  const carrierIds = carriers ? distinct(carriers) : null;
+  const team = await teamOf(work.db, { profileIds, carrierIds });
+  tell(work, [...team.map(({ memberId }) => memberId), ...(carrierIds ?? [])], topics);
+}
+
+/** After the commit, sends a push alert to those of the members who have not switched its kind off. */
+export function alert(work: Work, memberIds: MemberIds, message: Alert): void {
+  const audience = distinct(memberIds);
+  if (audience.length === 0) return;
+  const { database, push, log } = work.services;
+  work.afterCommit(async () => {
+    const devices = await database.db
+      .select({ token: sql<string>`${sessions.pushToken}` })
+      .from(sessions)
+      .innerJoin(members, eq(members.id, sessions.memberId))
+      .where(
+        and(
+          inArray(members.id, audience),
+          isNotNull(sessions.pushToken),
+          gt(sessions.expiresAt, work.now),
+          sql`coalesce((${members.notifications} ->> ${message.kind})::boolean, true)`,
+        ),
+      );
+    // A slow gateway must not hold up the reply.
+    for (const { token } of devices) {
+      push.send(token, message).catch((err: unknown) => log.warn({ err }, 'A push alert was not sent'));
+    }
+  });
+}
