@@ -1,4 +1,4 @@
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, customType, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { members } from '../members/tables';
 import { column } from './database/columns';
 
@@ -33,3 +33,10 @@ export const allowanceUses = pgTable(
   },
   (table) => [index().on(table.bucket, table.expiresAt), index().on(table.expiresAt)],
 );
+
+/** Where the Socket.IO adapter parks, for seconds, an event that is too long for NOTIFY. It names the columns. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: column.instant().defaultNow(),
+  payload: customType<{ data: Buffer }>({ dataType: () => 'bytea' })(),
+});

@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { PgDialect, type PgSession } from 'drizzle-orm/pg-core';
+import { packageFile } from '../../package-files';
+import { OperatorError } from '../operator-error';
+import type { Secrets } from '../secrets';
+import { badSetting } from '../settings';
+import { installation } from '../tables';
+import type { Database, Db } from './database';
+import { onOneNode } from './node-lock';
+import { only, statement } from './statement';
+
+const config = { migrationsFolder: packageFile('server/migrations') };
+
+const isInstalled = statement<object, { installed: boolean }>(
+  'is_installed',
+  () => sql`select to_regclass('installation') is not null as installed`,
+);
+
+/** A database's format is the number of migrations that it has had. */
+export function currentFormat(): number {
+  return readMigrationFiles(config).length;
+}
+
+export function assertKnownFormat(format: number, what: string): void {
+  if (format <= currentFormat()) return;
+  throw new OperatorError(
+    `${what} has format ${format}, from a newer release. This one reads up to format ${currentFormat()}.`,
+  );
+}
+
+export async function migrateTo(db: Db, format: number): Promise<void> {
+  await new PgDialect().migrate(
+    readMigrationFiles(config).slice(0, format),
+    db._.session as PgSession,
+    config,
+  );
+}
+
+async function recordedFacts(db: Db): Promise<Record<string, string | undefined>> {
+  if (!only(await isInstalled(db, {})).installed) return {};
+  return Object.fromEntries((await db.select().from(installation)).map(({ name, value }) => [name, value]));
+}
+
+/** Brings the schema up to date, unless another key or a newer release wrote the database. */
+export function prepareDatabase(database: Database, { fingerprint }: Secrets): Promise<void> {
+  const { db } = database;
+  return onOneNode(database, { name: 'migrations', whenBusy: 'wait' }, async () => {
+    const facts = await recordedFacts(db);
+    if (facts.key_fingerprint && facts.key_fingerprint !== fingerprint) {
+      throw badSetting('SECRET_KEY', 'This database was written under another key.');
+    }
+    assertKnownFormat(Number(facts.format ?? 0), 'This database');
+    await migrateTo(db, currentFormat());
+    await db
+      .insert(installation)
+      .values([
+        { name: 'key_fingerprint', value: fingerprint },
+        { name: 'format', value: String(currentFormat()) },
+      ])
+      .onConflictDoUpdate({ target: installation.name, set: { value: sql`excluded.value` } });
+  });
+}

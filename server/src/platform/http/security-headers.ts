@@ -1,0 +1,29 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { Settings } from '../settings';
+
+export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
+  const overTls = publicUrl.startsWith('https:');
+  return {
+    strictTransportSecurity: overTls && { includeSubDomains: false },
+    // Browsers ignore these two over plain HTTP, and complain.
+    crossOriginOpenerPolicy: overTls,
+    originAgentCluster: overTls,
+    xFrameOptions: { action: 'deny' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native for Web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Photos need a token, so the app fetches them and shows them from memory.
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        fontSrc: ["'self'", 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:', 'https://*.sentry.io'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  };
+}

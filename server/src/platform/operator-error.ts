@@ -1,0 +1,2 @@
+/** Something that the operator must put right. Commands print its message alone, and stop. */
+export class OperatorError extends Error {}
