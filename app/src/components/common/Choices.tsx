@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius, sizes, space, tones } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Field, type FieldProps } from './Field';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { Tappable } from './Tappable';
+
+type ChoiceValue = string | number | boolean;
+
+interface ChoicesProps<Value extends ChoiceValue> extends FieldProps {
+  options: readonly { value: Value; label: string; caption?: string; icon?: IconName }[];
+  /** Nothing is selected while this is null or undefined. */
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  hideLabel?: boolean;
+}
+
+/** One of a few short answers. */
+export function ChoiceChips<Value extends ChoiceValue>({
+  options,
+  value,
+  onChange,
+  label,
+  hideLabel,
+  ...field
+}: ChoicesProps<Value>): ReactElement {
+  return (
+    <Field {...field} label={hideLabel ? undefined : label}>
+      <Row role="radiogroup" aria-label={label} wrap gap="sm">
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Tappable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.choice, styles.chip, isChosen && styles.chosen]}
+            >
+              {isChosen && <Icon name="checkmark" color="peach" size={sizes.iconSmall} />}
+              <AppText variant="label" color={isChosen ? 'peach' : 'secondary'}>
+                {option.label}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+/** One of a few answers that each need a sentence. */
+export function RadioCards<Value extends ChoiceValue>({
+  options,
+  value,
+  onChange,
+  label,
+  hideLabel,
+  ...field
+}: ChoicesProps<Value>): ReactElement {
+  return (
+    <Field {...field} label={hideLabel ? undefined : label}>
+      <Stack role="radiogroup" aria-label={label} gap="sm">
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Tappable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.choice, styles.card, isChosen && styles.chosen]}
+            >
+              {option.icon && <IconDisc name={option.icon} />}
+              <Stack grow gap="none">
+                <AppText variant="strong">{option.label}</AppText>
+                {option.caption ? (
+                  <AppText variant="small" color="secondary">
+                    {option.caption}
+                  </AppText>
+                ) : null}
+              </Stack>
+              <Icon
+                name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+                color={isChosen ? 'peach' : 'muted'}
+                size={sizes.iconLarge}
+              />
+            </Tappable>
+          );
+        })}
+      </Stack>
+    </Field>
+  );
+}
+
+interface CheckboxProps extends FieldProps {
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+export function Checkbox({ label, checked, onChange, ...field }: CheckboxProps): ReactElement {
+  return (
+    <Field {...field}>
+      <Tappable
+        role="checkbox"
+        aria-checked={checked}
+        onPress={() => onChange(!checked)}
+        style={[styles.choice, styles.card, checked && styles.chosen]}
+      >
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          color={checked ? 'peach' : 'muted'}
+          size={sizes.iconLarge}
+        />
+        <AppText>{label}</AppText>
+      </Tappable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  chip: { maxWidth: '100%', gap: space.xs, borderRadius: radius.round },
+  card: { gap: space.md, paddingVertical: space.md, borderRadius: radius.md },
+  chosen: { borderColor: colors.peach, backgroundColor: tones.peach.tint },
+});

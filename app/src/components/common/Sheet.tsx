@@ -1,0 +1,123 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, space } from '../../constants/theme';
+import { t } from '../../i18n';
+import { AppText } from './AppText';
+import { onDismissKey } from './dismissKey';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Layout';
+
+/** Tells a text field to use the input that lifts the sheet above the keyboard. */
+export const InsideSheet = createContext(false);
+
+// The library's own parts announce themselves as sliders; the Close button serves screen readers instead.
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.72}
+    accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel=""
+  />
+);
+const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, styles.background]} />
+);
+const Handle = (): ReactElement => (
+  <View style={styles.handleArea}>
+    <View style={styles.handle} />
+  </View>
+);
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+}
+
+export function Sheet({ visible, onClose, title, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!visible) return undefined;
+    const modal = sheet.current;
+    isPresented.current = true;
+    modal?.present();
+    const stopListening = onDismissKey(() => close());
+    return () => {
+      stopListening();
+      if (isPresented.current) modal?.dismiss();
+      isPresented.current = false;
+    };
+  }, [visible]);
+
+  const reportDismissal = (): void => {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={reportDismissal}
+      topInset={insets.top + space.xxl}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableContentPanningGesture={false}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Stack
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          gap="lg"
+          style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+        >
+          <Row justify="space-between">
+            <AppText role="heading" aria-level={2} variant="heading" color="peach">
+              {title}
+            </AppText>
+            <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <InsideSheet value>{children}</InsideSheet>
+        </Stack>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+    pointerEvents: 'none',
+  },
+  handleArea: { alignItems: 'center', paddingVertical: space.sm },
+  handle: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.inputBorder },
+  content: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,24 @@
+import { api, LIMITS, type MyProfile, type Page, type Power } from '@matchmaking/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useChosenProfile } from '../store/activeProfile';
+import { useRead } from './useRead';
+
+interface ActiveProfile {
+  /** Undefined while loading, and for a member with no profile: `query` tells which. */
+  profile: MyProfile | undefined;
+  can: (power: Power) => boolean;
+  /** The first page of the profiles that the member can act for. */
+  query: UseQueryResult<Page<MyProfile>>;
+}
+
+/** The profile that the member chose to act for while they still may, and otherwise their first. */
+export function useActiveProfile(): ActiveProfile {
+  const chosenId = useChosenProfile((chosen) => chosen.profileId);
+  const query = useRead(api.myProfiles, { query: { limit: LIMITS.maxPageSize } });
+  const listed = query.data?.items.find(({ id }) => id === chosenId);
+  const mayBeOnLaterPage = chosenId && !listed && query.data?.nextCursor;
+  const later = useRead(api.managedProfile, mayBeOnLaterPage ? { params: { id: chosenId } } : null);
+  const profile =
+    mayBeOnLaterPage && later.error?.kind !== 'refused' ? later.data : (listed ?? query.data?.items[0]);
+  return { profile, can: (power) => profile?.powers.includes(power) ?? false, query };
+}

@@ -1,0 +1,64 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { colors } from '../constants/theme';
+import { approachesScreens } from './journeys/approaches';
+import { recheckScreens, signInScreens, signUpScreens } from './journeys/auth';
+import { brokerScreens } from './journeys/broker';
+import { chatScreens } from './journeys/chat';
+import { networkScreens } from './journeys/network';
+import { onboardingScreens } from './journeys/onboarding';
+import { privacyScreens } from './journeys/privacy';
+import { profilesScreens } from './journeys/profiles';
+import { representationScreens } from './journeys/representation';
+import { rewardsScreens } from './journeys/rewards';
+import { legalScreens, settingsScreens } from './journeys/settings';
+import type { ScreenProps, StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+export type Stage = 'signedOut' | 'signup' | 'recheck' | 'onboarding' | 'main';
+
+type Screens = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
+
+const memberScreens = {
+  ...approachesScreens,
+  ...brokerScreens,
+  ...chatScreens,
+  ...networkScreens,
+  ...privacyScreens,
+  ...profilesScreens,
+  ...representationScreens,
+  ...rewardsScreens,
+  ...settingsScreens,
+};
+
+/** A stage has only its own screens, so no link or back gesture leads around the gate. */
+const SCREENS: Record<Stage, Screens> = {
+  signedOut: { ...signInScreens, ...legalScreens },
+  signup: { ...signUpScreens, ...legalScreens },
+  recheck: { ...recheckScreens, ...legalScreens },
+  onboarding: { ...onboardingScreens, ...memberScreens, ...legalScreens },
+  main: { Tabs, ...memberScreens, ...legalScreens },
+};
+
+const Native = createNativeStackNavigator();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page, card: colors.page, primary: colors.peach },
+};
+
+export function RootStack({ stage }: { stage: Stage }): ReactElement {
+  return (
+    <NavigationContainer key={stage} theme={theme} documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <Native.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+          {Object.entries(SCREENS[stage]).map(([name, screen]) => (
+            <Native.Screen key={name} name={name} component={screen as ComponentType} />
+          ))}
+        </Native.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

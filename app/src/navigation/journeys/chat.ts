@@ -1,0 +1,7 @@
+import { ChatThread } from '../../screens/chat/ChatThread';
+
+export type ChatParams = {
+  ChatThread: { conversationId: string };
+};
+
+export const chatScreens = { ChatThread };

@@ -1,0 +1,7 @@
+import { ContactsSync } from '../../screens/network/ContactsSync';
+
+export type NetworkParams = {
+  ContactsSync: undefined;
+};
+
+export const networkScreens = { ContactsSync };

@@ -1,0 +1,14 @@
+import type { Relation } from '@matchmaking/contract';
+import { HiddenProfiles } from '../../screens/profiles/HiddenProfiles';
+import { ProfileDetail } from '../../screens/profiles/ProfileDetail';
+import { ProfileEditor } from '../../screens/profiles/ProfileEditor';
+import { Shortlist } from '../../screens/profiles/Shortlist';
+
+export type ProfilesParams = {
+  ProfileEditor: { profileId?: string; relation?: Relation } | undefined;
+  ProfileDetail: { profileId: string };
+  Shortlist: undefined;
+  HiddenProfiles: undefined;
+};
+
+export const profilesScreens = { ProfileEditor, ProfileDetail, Shortlist, HiddenProfiles };

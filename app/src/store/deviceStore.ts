@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const restorations: Promise<void>[] = [];
+const wipes = new Set<() => void>();
+
+/** A store that survives a restart. It holds plain data; its actions are functions beside it. */
+export function deviceStore<State extends object>(
+  name: string,
+  initial: State,
+): UseBoundStore<StoreApi<State>> {
+  let markRestored: () => void;
+  restorations.push(new Promise((resolve) => (markRestored = resolve)));
+  return create<State>()(
+    persist(() => initial, {
+      name,
+      storage: createJSONStorage(() => AsyncStorage),
+      onRehydrateStorage: () => () => markRestored(),
+    }),
+  );
+}
+
+/** A device store that is emptied on sign-out, and when another account signs in. */
+export function accountStore<State extends object>(
+  name: string,
+  initial: State,
+): UseBoundStore<StoreApi<State>> {
+  const store = deviceStore(name, initial);
+  onAccountWipe(() => store.setState(initial, true));
+  return store;
+}
+
+export function onAccountWipe(wipe: () => void): void {
+  wipes.add(wipe);
+}
+
+export function wipeAccountData(): void {
+  wipes.forEach((wipe) => wipe());
+}
+
+export async function storesRestored(): Promise<void> {
+  await Promise.all(restorations);
+}
