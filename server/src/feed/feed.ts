@@ -1,0 +1,33 @@
+import type { FeedCard, FeedQuery, Page } from '@matchmaking/contract';
+import { actFor } from '../access/acting';
+import { cardOf, standingOf } from '../access/cards';
+import { belongsInFeed } from '../access/sight';
+import type { MemberWork } from '../members/member';
+import { discover } from './discovery';
+
+export async function feedPage(
+  work: MemberWork,
+  profileId: string,
+  query: FeedQuery,
+): Promise<Page<FeedCard>> {
+  const { member } = work;
+  const acting = await actFor(work, profileId, 'browse');
+  if (!member.hasSynced) return { items: [], nextCursor: null };
+
+  const { items, nextCursor } = await discover(work, {
+    acting,
+    query,
+    alsoSeenBy: acting.holderId === member.id ? undefined : acting.holderNode,
+    belongs: (profile) => belongsInFeed(work, profile),
+  });
+  const graph = await work.network();
+  const cards = items.flatMap((profile): FeedCard[] => {
+    const { degree, holderNode } = profile;
+    if (degree === null) return [];
+    const connectorCount = degree === 1 ? 0 : graph.connectorsBetween(member.node, holderNode).length;
+    return [
+      { ...cardOf(work, profile), degree, connectorCount, standing: standingOf(work, acting, profile) },
+    ];
+  });
+  return { items: cards, nextCursor };
+}

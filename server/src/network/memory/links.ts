@@ -1,0 +1,147 @@
+import { grown } from './grow';
+import { BLOCKED, CONNECTOR, isLink, mirrored, SAVED, SAVED_BY, TIE_BITS, TIE_SHIFT } from './ties';
+
+/** Each row follows its owner's node and its capacity, which let compaction walk the pool. */
+const HEADER = 2;
+const SPARE_TIES = 4;
+const FULL_WEIGHT = 256;
+
+/**
+ * Every member's ties, as rows in one array. A row holds its links first, then the ties that a block,
+ * status or setting keeps dormant, so a traversal reads links without testing anything. A row that
+ * outgrows its place moves to the end of the pool, and a full pool is compacted.
+ */
+export class Links {
+  pool: Int32Array = new Int32Array(0);
+  start: Int32Array = new Int32Array(0);
+  linkCount: Int32Array = new Int32Array(0);
+  settings: Int32Array = new Int32Array(0);
+  #tieCount: Int32Array = new Int32Array(0);
+  #used = 0;
+
+  /** One more than the highest node that the arrays can hold. */
+  get size(): number {
+    return this.start.length;
+  }
+
+  admit(node: number): void {
+    if (node < this.size) return;
+    this.start = grown(this.start, node + 1);
+    this.linkCount = grown(this.linkCount, node + 1);
+    this.settings = grown(this.settings, node + 1);
+    this.#tieCount = grown(this.#tieCount, node + 1);
+  }
+
+  /** What a path through this member counts for. Whole numbers add up alike in any order, on any server. */
+  weight(node: number): number {
+    if (!((this.settings[node] ?? 0) & CONNECTOR)) return 0;
+    return Math.ceil(FULL_WEIGHT / Math.sqrt(this.linkCount[node] ?? 1));
+  }
+
+  /** Gives each member of an empty store an empty row with room for their ties. */
+  layOut(tieCounts: Int32Array): void {
+    this.pool = grown(
+      this.pool,
+      tieCounts.reduce((total, count) => total + count + HEADER, 0),
+    );
+    tieCounts.forEach((count, node) => count > 0 && this.#place(node, count));
+  }
+
+  /** Adds a tie that the row does not hold yet and has room for. */
+  addTie(node: number, other: number, bits: number): void {
+    const { pool, linkCount, settings } = this;
+    const start = this.start[node] ?? 0;
+    const ties = this.#tieCount[node] ?? 0;
+    let at = start + ties;
+    this.#tieCount[node] = ties + 1;
+    if (isLink(bits, settings[node] ?? 0, settings[other] ?? 0)) {
+      const links = linkCount[node] ?? 0;
+      pool[at] = pool[start + links] ?? 0;
+      at = start + links;
+      linkCount[node] = links + 1;
+    }
+    pool[at] = (other << TIE_SHIFT) | bits;
+  }
+
+  /** Replaces what one member decides: their settings, whom they saved, and the blocks they are part of. */
+  update(node: number, settings: number, saved: Iterable<number>, blocked: Iterable<number>): void {
+    this.admit(node);
+    const before = new Map<number, number>();
+    const after = new Map<number, number>();
+    const start = this.start[node] ?? 0;
+    for (const tie of this.pool.subarray(start, start + (this.#tieCount[node] ?? 0))) {
+      before.set(tie >> TIE_SHIFT, tie & TIE_BITS);
+      after.set(tie >> TIE_SHIFT, tie & SAVED_BY);
+    }
+    for (const other of saved) after.set(other, (after.get(other) ?? 0) | SAVED);
+    for (const other of blocked) after.set(other, (after.get(other) ?? 0) | BLOCKED);
+    after.delete(node);
+
+    const oldSettings = this.settings[node] ?? 0;
+    this.settings[node] = settings;
+    for (const [other, bits] of after) {
+      this.admit(other);
+      const theirs = this.settings[other] ?? 0;
+      const same = bits === before.get(other);
+      if (same && isLink(bits, settings, theirs) === isLink(bits, oldSettings, theirs)) continue;
+      if (before.has(other)) this.#removeTie(other, node);
+      if (bits === 0) continue;
+      this.#reserve(other, (this.#tieCount[other] ?? 0) + 1);
+      this.addTie(other, node, mirrored(bits));
+    }
+
+    this.linkCount[node] = this.#tieCount[node] = 0;
+    this.#reserve(node, after.size);
+    for (const [other, bits] of after) if (bits !== 0) this.addTie(node, other, bits);
+  }
+
+  #removeTie(node: number, other: number): void {
+    const { pool } = this;
+    const start = this.start[node] ?? 0;
+    const links = this.linkCount[node] ?? 0;
+    const ties = this.#tieCount[node] ?? 0;
+    let at = start + pool.subarray(start, start + ties).findIndex((tie) => tie >> TIE_SHIFT === other);
+    if (at < start + links) {
+      pool[at] = pool[start + links - 1] ?? 0;
+      at = start + links - 1;
+      this.linkCount[node] = links - 1;
+    }
+    pool[at] = pool[start + ties - 1] ?? 0;
+    this.#tieCount[node] = ties - 1;
+  }
+
+  #reserve(node: number, ties: number): void {
+    const start = this.start[node] ?? 0;
+    if (ties <= (start > 0 ? (this.pool[start - 1] ?? 0) : 0)) return;
+    const capacity = ties + SPARE_TIES + (ties >> 3);
+    if (this.#used + HEADER + capacity > this.pool.length) {
+      this.#compact();
+      // Without a margin, a nearly full pool would be compacted for every row.
+      this.pool = grown(this.pool, this.#used + (this.#used >> 3) + HEADER + capacity);
+    }
+    this.#place(node, capacity);
+  }
+
+  /** Moves a row to the end of the used part of the pool. */
+  #place(node: number, capacity: number): void {
+    const from = this.start[node] ?? 0;
+    const to = this.#used + HEADER;
+    this.pool.copyWithin(to, from, from + (this.#tieCount[node] ?? 0));
+    this.pool[to - 2] = node;
+    this.pool[to - 1] = capacity;
+    this.start[node] = to;
+    this.#used = to + capacity;
+  }
+
+  /** Slides the live rows over the abandoned ones, in place, so that memory does not double. */
+  #compact(): void {
+    const end = this.#used;
+    this.#used = 0;
+    for (let at = HEADER; at <= end;) {
+      const node = this.pool[at - 2] ?? 0;
+      const next = at + (this.pool[at - 1] ?? 0) + HEADER;
+      if (this.start[node] === at) this.#place(node, this.#tieCount[node] ?? 0);
+      at = next;
+    }
+  }
+}

@@ -1,0 +1,161 @@
+import { gender, type Gender } from '@matchmaking/contract';
+import type { Wish } from '../graph';
+import { birthRangeOf, dayNumber, FACETS, facetKey, type Facet } from '../wish';
+import { grown } from './grow';
+
+/** A profile that feeds may show. Its facets' texts follow in the order of `FACETS`. */
+export type Listing = [
+  slot: number,
+  holderNode: number,
+  gender: Gender,
+  visibleDegree: number,
+  birthDate: string,
+  ...facets: string[],
+];
+
+// A profile's fields lie side by side, so that testing one costs a single trip to memory.
+const HOLDER = 0;
+const NEXT_OF_HOLDER = 1;
+const GENDER = 2;
+const VISIBLE_DEGREE = 3;
+const BIRTH_DAY = 4;
+const BIRTH_YEAR = 5;
+const FIRST_FACET = 6;
+const WIDTH = FIRST_FACET + FACETS.length;
+
+/** A wish, made ready to test many profiles. */
+export interface Sieve {
+  passes(slot: number, degree: number): boolean;
+  /** Lists that between them hold every slot that passes, if the wish names anything to list by. */
+  shortlists: number[][] | undefined;
+}
+
+/** What feeds filter by, for every profile that they may show. */
+export class Listings {
+  #fields: Int32Array = new Int32Array(0);
+  #firstOfHolder: Int32Array = new Int32Array(0);
+  /** By term id, the slots that have that term. Id 0 stands for none. */
+  readonly #slotsWith: number[][] = [[]];
+  readonly #termIds = new Map<string, number>();
+  /** Spares folding each of a million spellings again. */
+  readonly #idsBySpelling = FACETS.map(() => new Map<string, number>());
+  readonly #idsByYear = new Map<number, number>();
+  lastSlot = 0;
+
+  holderOf(slot: number): number {
+    return this.#fields[slot * WIDTH + HOLDER] ?? 0;
+  }
+
+  /** A holder's profiles form a chain that ends with slot 0. */
+  firstOf(holder: number): number {
+    return holder < this.#firstOfHolder.length ? (this.#firstOfHolder[holder] ?? 0) : 0;
+  }
+
+  nextAfter(slot: number): number {
+    return this.#fields[slot * WIDTH + NEXT_OF_HOLDER] ?? 0;
+  }
+
+  clearHolder(holder: number): void {
+    while (this.firstOf(holder) !== 0) this.#unlist(this.firstOf(holder));
+  }
+
+  put(listing: Listing): void {
+    const [slot, holder, profileGender, visibleDegree, birthDate] = listing;
+    const fields = (this.#fields = grown(this.#fields, (slot + 1) * WIDTH));
+    this.#firstOfHolder = grown(this.#firstOfHolder, holder + 1);
+    this.lastSlot = Math.max(this.lastSlot, slot);
+    if (this.holderOf(slot) !== 0) this.#unlist(slot);
+
+    const at = slot * WIDTH;
+    const birthDay = dayNumber(birthDate);
+    fields[at + HOLDER] = holder;
+    fields[at + NEXT_OF_HOLDER] = this.firstOf(holder);
+    this.#firstOfHolder[holder] = slot;
+    fields[at + GENDER] = gender.options.indexOf(profileGender);
+    fields[at + VISIBLE_DEGREE] = visibleDegree;
+    fields[at + BIRTH_DAY] = birthDay;
+    this.#setTerm(slot, BIRTH_YEAR, this.#idIn(this.#idsByYear, yearOf(birthDay)));
+    FACETS.forEach((facet, place) => {
+      this.#setTerm(
+        slot,
+        FIRST_FACET + place,
+        this.#idOfSpelling(facet, place, listing[5 + place] as string),
+      );
+    });
+  }
+
+  sieve(wish: Wish): Sieve {
+    const fields = this.#fields;
+    const sought = wish.seeking === 'anyone' ? -1 : gender.options.indexOf(wish.seeking);
+    const { earliest, latest } = birthRangeOf(wish);
+    const terms = FACETS.flatMap((facet, place) => {
+      const key = facetKey(facet, wish[facet] ?? '');
+      return key ? [{ field: FIRST_FACET + place, id: this.#termIds.get(`${facet}:${key}`) ?? 0 }] : [];
+    });
+
+    const choices = terms.map(({ id }) => [id]);
+    if (wish.ageMin !== undefined || wish.ageMax !== undefined) {
+      const years = [...this.#idsByYear].filter(
+        ([year]) => year >= yearOf(earliest) && year <= yearOf(latest),
+      );
+      choices.push(years.map(([, id]) => id));
+    }
+    const [shortlists] = choices
+      .map((ids) => ids.map((id) => this.#slotsWith[id] ?? []))
+      .sort((a, b) => slotsIn(a) - slotsIn(b));
+
+    const passes = (slot: number, degree: number): boolean => {
+      const at = slot * WIDTH;
+      if ((fields[at + VISIBLE_DEGREE] ?? 0) < degree) return false;
+      if (sought >= 0 && fields[at + GENDER] !== sought) return false;
+      const birthDay = fields[at + BIRTH_DAY] ?? 0;
+      if (birthDay < earliest || birthDay > latest) return false;
+      for (const { field, id } of terms) if (fields[at + field] !== id) return false;
+      return true;
+    };
+    return { passes, shortlists };
+  }
+
+  /** An unlisted slot stays in the lists of its terms, where its visibility of 0 fails every sieve. */
+  #unlist(slot: number): void {
+    const holder = this.holderOf(slot);
+    let before = this.firstOf(holder);
+    if (before === slot) this.#firstOfHolder[holder] = this.nextAfter(slot);
+    else {
+      while (this.nextAfter(before) !== slot) before = this.nextAfter(before);
+      this.#fields[before * WIDTH + NEXT_OF_HOLDER] = this.nextAfter(slot);
+    }
+    this.#fields[slot * WIDTH + HOLDER] = this.#fields[slot * WIDTH + VISIBLE_DEGREE] = 0;
+  }
+
+  #setTerm(slot: number, field: number, id: number): void {
+    const oldId = this.#fields[slot * WIDTH + field] ?? 0;
+    if (oldId === id) return;
+    const oldList = this.#slotsWith[oldId];
+    if (oldId !== 0) oldList?.splice(oldList.indexOf(slot), 1);
+    this.#slotsWith[id]?.push(slot);
+    this.#fields[slot * WIDTH + field] = id;
+  }
+
+  #idOfSpelling(facet: Facet, place: number, text: string): number {
+    const spellings = this.#idsBySpelling[place];
+    let id = spellings?.get(text);
+    if (id === undefined)
+      spellings?.set(text, (id = this.#idIn(this.#termIds, `${facet}:${facetKey(facet, text)}`)));
+    return id ?? 0;
+  }
+
+  #idIn<Key>(ids: Map<Key, number>, key: Key): number {
+    let id = ids.get(key);
+    if (id === undefined) ids.set(key, (id = this.#slotsWith.push([]) - 1));
+    return id;
+  }
+}
+
+function yearOf(day: number): number {
+  return Math.floor(day / 10_000);
+}
+
+export function slotsIn(lists: number[][]): number {
+  return lists.reduce((total, list) => total + list.length, 0);
+}

@@ -1,0 +1,117 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../platform/database/database';
+import { only, statement } from '../platform/database/statement';
+import type { Listing } from './memory/listings';
+import type { MemberState } from './memory/memory-graph';
+import { ACTIVE, CONNECTOR, ONLY_SAVED } from './memory/ties';
+
+/** Some members, and the listed profiles that they hold, as one statement saw them. */
+export interface Snapshot {
+  members: MemberState[];
+  listings: Listing[];
+}
+
+interface SnapshotRow {
+  /** Base 64: for each member, their node, their settings, and PostgreSQL's binary form of `saved_nodes`. */
+  members: string | null;
+  blocks: [node: number, other: number][] | null;
+  listings: Listing[] | null;
+}
+
+const flag = (condition: SQL, bit: number): SQL =>
+  sql`case when ${condition} then ${sql.raw(String(bit))} else 0 end`;
+
+/** The columns of a `SnapshotRow`, for the nodes that `chosen` picks. */
+function snapshotColumns(chosen: (node: SQL) => SQL): SQL {
+  const settings = sql`
+    ${flag(sql`m.status = 'active'`, ACTIVE)} + ${flag(sql`m.only_saved_contacts`, ONLY_SAVED)}
+    + ${flag(sql`m.show_as_connector`, CONNECTOR)}`;
+  const blocksAs = (own: string, other: string): SQL => sql`
+    select m.node, other.node as other from members m
+    join blocks b on b.${sql.raw(own)} = m.number_key
+    join members other on other.number_key = b.${sql.raw(other)} and other.status <> 'deleted'
+    where ${chosen(sql`m.node`)}`;
+  return sql`
+    (select encode(string_agg(
+        int4send(m.node) || int4send(${settings}) || array_send(coalesce(s.saved_nodes, '{}')), ''), 'base64')
+      from members m left join saved_members s on s.node = m.node and ${chosen(sql`s.node`)}
+      where ${chosen(sql`m.node`)}) as members,
+    (select json_agg(array[node, other]) from (
+      ${blocksAs('blocker_key', 'blocked_key')} union all ${blocksAs('blocked_key', 'blocker_key')}
+    ) pairs) as blocks,
+    (select json_agg(json_build_array(p.slot, m.node, p.gender::text, p.visible_degree, p.birth_date,
+        p.city, p.religion, p.mother_tongue, p.community, p.marital_status::text))
+      from members m join profiles p on p.holder_id = m.id
+      where ${chosen(sql`m.node`)} and p.state = 'published' and not p.awaits_subject and p.visible_degree > 0
+    ) as listings`;
+}
+
+function snapshotOf(row: SnapshotRow): Snapshot {
+  const blockedBy = new Map<number, number[]>();
+  for (const [node, other] of row.blocks ?? []) {
+    if (!blockedBy.get(node)?.push(other)) blockedBy.set(node, [other]);
+  }
+
+  const bytes = Buffer.from(row.members ?? '', 'base64');
+  const nodes = new Int32Array(bytes.length / 8);
+  const members: MemberState[] = [];
+  for (let at = 0, used = 0; at < bytes.length;) {
+    const node = bytes.readInt32BE(at);
+    const settings = bytes.readInt32BE(at + 4);
+    // An array is three words of header, two more unless it is empty, then a size and a value for each element.
+    const isEmpty = bytes.readInt32BE(at + 8) === 0;
+    const from = used;
+    const to = from + (isEmpty ? 0 : bytes.readInt32BE(at + 20));
+    for (at += isEmpty ? 20 : 28; used < to; at += 8) nodes[used++] = bytes.readInt32BE(at + 4);
+    members.push({ node, settings, saved: nodes.subarray(from, to), blocked: blockedBy.get(node) ?? [] });
+  }
+  return { members, listings: row.listings ?? [] };
+}
+
+const VERSION = sql`(select coalesce(max(version), 0)::float8 from network_changes)`;
+
+const latestVersion = statement<object, { version: number }>(
+  'network_version',
+  () => sql`select ${VERSION} as version`,
+);
+
+export async function readVersion(db: Db): Promise<number> {
+  return only(await latestVersion(db, {})).version;
+}
+
+const extent = statement<object, { version: number; lastNode: number }>(
+  'network_extent',
+  () => sql`select ${VERSION} as version, (select coalesce(max(node), 0) from members) as "lastNode"`,
+);
+
+export async function readExtent(db: Db): Promise<{ version: number; lastNode: number }> {
+  return only(await extent(db, {}));
+}
+
+const nodeRange = statement<{ from: number; to: number }, SnapshotRow>(
+  'network_range',
+  ({ from, to }) => sql`select ${snapshotColumns((node) => sql`${node} between ${from} and ${to}`)}`,
+);
+
+export async function readRange(db: Db, from: number, to: number): Promise<Snapshot> {
+  return snapshotOf(only(await nodeRange(db, { from, to })));
+}
+
+const changedSince = statement<{ since: number }, SnapshotRow & { version: number; logged: number }>(
+  'network_changes_since',
+  ({ since }) => sql`
+    with changed as materialized (
+      select array(select distinct unnest(nodes) from network_changes where version > ${since}) as nodes
+    )
+    select ${VERSION} as version, (select count(*)::int from network_changes where version > ${since}) as logged,
+      ${snapshotColumns((node) => sql`${node} = any((select nodes from changed)::int[])`)}`,
+);
+
+/** Everyone who changed after a version. Nothing if the log no longer holds all of those changes. */
+export async function readChanges(
+  db: Db,
+  since: number,
+): Promise<(Snapshot & { version: number }) | undefined> {
+  const row = only(await changedSince(db, { since }));
+  return row.logged === row.version - since ? { ...snapshotOf(row), version: row.version } : undefined;
+}
