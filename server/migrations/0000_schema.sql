@@ -153,8 +153,7 @@ CREATE TABLE "members" (
 --> statement-breakpoint
 CREATE TABLE "address_books" (
 	"node" integer PRIMARY KEY NOT NULL,
-	"number_keys" uuid[] NOT NULL,
-	"saved_nodes" integer[] NOT NULL
+	"number_keys" uuid[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "network_changes" (
@@ -166,6 +165,11 @@ CREATE TABLE "network_changes" (
 CREATE TABLE "network_version" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_members" (
+	"node" integer PRIMARY KEY NOT NULL,
+	"saved_nodes" integer[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "allowance_uses" (
@@ -281,6 +285,7 @@ ALTER TABLE "marks" ADD CONSTRAINT "marks_profile_id_profiles_id_fk" FOREIGN KEY
 ALTER TABLE "marks" ADD CONSTRAINT "marks_target_id_profiles_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_referred_by_members_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "address_books" ADD CONSTRAINT "address_books_node_members_node_fk" FOREIGN KEY ("node") REFERENCES "public"."members"("node") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_members" ADD CONSTRAINT "saved_members_node_address_books_node_fk" FOREIGN KEY ("node") REFERENCES "public"."address_books"("node") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_holder_id_members_id_fk" FOREIGN KEY ("holder_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -316,7 +321,7 @@ CREATE INDEX "marks_target_id_index" ON "marks" USING btree ("target_id");--> st
 CREATE UNIQUE INDEX "members_number_key_index" ON "members" USING btree ("number_key") WHERE status <> 'deleted';--> statement-breakpoint
 CREATE INDEX "members_referred_by_index" ON "members" USING btree ("referred_by") WHERE referred_by is not null;--> statement-breakpoint
 CREATE INDEX "members_deleted_at_index" ON "members" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
-CREATE INDEX "address_books_number_keys_index" ON "address_books" USING gin ("number_keys");--> statement-breakpoint
+CREATE INDEX "address_books_number_keys_index" ON "address_books" USING gin ("number_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "allowance_uses_bucket_expires_at_index" ON "allowance_uses" USING btree ("bucket","expires_at");--> statement-breakpoint
 CREATE INDEX "allowance_uses_expires_at_index" ON "allowance_uses" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
