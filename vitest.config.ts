@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const patient = { testTimeout: 60_000, hookTimeout: 120_000 };
+const PACKAGE_TEST = 'server/tests/operations/package.test.ts';
 
 export default defineConfig({
   test: {
@@ -18,10 +19,12 @@ export default defineConfig({
         test: {
           name: 'operations',
           include: ['server/tests/operations/**/*.test.ts'],
+          exclude: [PACKAGE_TEST],
           testTimeout: 300_000,
           hookTimeout: 300_000,
         },
       },
+      { test: { name: 'package', include: [PACKAGE_TEST], testTimeout: 900_000, hookTimeout: 900_000 } },
       { test: { name: 'e2e', include: ['e2e/**/*.test.ts'], ...patient, testTimeout: 180_000 } },
     ],
   },

@@ -42,20 +42,31 @@ async function recordedFacts(db: Db): Promise<Record<string, string | undefined>
   return Object.fromEntries((await db.select().from(installation)).map(({ name, value }) => [name, value]));
 }
 
-/** Brings the schema up to date, unless another key or a newer release wrote the database. */
-export function prepareDatabase(database: Database, { fingerprint }: Secrets): Promise<void> {
+/** Whether a server has ever started on this database. */
+export async function isClaimed(db: Db): Promise<boolean> {
+  return 'key_fingerprint' in (await recordedFacts(db));
+}
+
+/** 0 for an unused database. Refuses one that another key or a newer release wrote. */
+export async function formatOf(db: Db, { fingerprint }: Secrets): Promise<number> {
+  const facts = await recordedFacts(db);
+  if (facts.key_fingerprint && facts.key_fingerprint !== fingerprint) {
+    throw badSetting('SECRET_KEY', 'This database was written under another key.');
+  }
+  const format = Number(facts.format ?? 0);
+  assertKnownFormat(format, 'This database');
+  return format;
+}
+
+export function prepareDatabase(database: Database, secrets: Secrets): Promise<void> {
   const { db } = database;
   return onOneNode(database, { name: 'migrations', whenBusy: 'wait' }, async () => {
-    const facts = await recordedFacts(db);
-    if (facts.key_fingerprint && facts.key_fingerprint !== fingerprint) {
-      throw badSetting('SECRET_KEY', 'This database was written under another key.');
-    }
-    assertKnownFormat(Number(facts.format ?? 0), 'This database');
+    if ((await formatOf(db, secrets)) === currentFormat()) return;
     await migrateTo(db, currentFormat());
     await db
       .insert(installation)
       .values([
-        { name: 'key_fingerprint', value: fingerprint },
+        { name: 'key_fingerprint', value: secrets.fingerprint },
         { name: 'format', value: String(currentFormat()) },
       ])
       .onConflictDoUpdate({ target: installation.name, set: { value: sql`excluded.value` } });

@@ -22,7 +22,7 @@ export function createPool(config: pg.PoolConfig, log: FastifyBaseLogger): pg.Po
 
 const handles = new WeakMap<pg.PoolClient, Db>();
 
-export function handleOn(client: pg.PoolClient): Db {
+function handleOn(client: pg.PoolClient): Db {
   const handle = handles.get(client) ?? drizzle(client, { casing: 'snake_case' });
   handles.set(client, handle);
   return handle;

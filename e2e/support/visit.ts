@@ -1,0 +1,67 @@
+import { packageFile } from '../../server/src/package-files';
+import type { AxeResults } from 'axe-core';
+import axe from 'axe-core';
+import { api } from '@matchmaking/contract';
+import type { BrowserContext, Page } from 'playwright-core';
+import { expect } from 'vitest';
+import type { Person } from '../../server/tests/support';
+
+const GRAVE = ['serious', 'critical'];
+/** Chromium reports every refusal and every request made offline. The app's handling of them is what is tested. */
+const FAILED_REQUEST = /^Failed to load resource|^WebSocket connection to/;
+
+/** One person's browser, with storage of its own. */
+export class Visit {
+  /** Uncaught errors and console errors. Any of them fails the test. */
+  readonly faults: string[] = [];
+
+  constructor(
+    readonly context: BrowserContext,
+    readonly page: Page,
+  ) {
+    page.on('pageerror', (error) => this.faults.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !FAILED_REQUEST.test(message.text()))
+        this.faults.push(message.text());
+    });
+  }
+
+  /** Opens the app with this person's token stored, as after signing in on this device. */
+  async signInAs(person: Person, { onboarded = true } = {}) {
+    if (onboarded) await person.call(api.updateMe, { body: { onboarded } });
+    const { token, userId } = person;
+    const state = { token, scope: 'member', userId, dataOwnerId: userId, referralCode: null };
+    await this.page.goto('/config');
+    await this.page.evaluate(
+      `localStorage.setItem('session', ${JSON.stringify(JSON.stringify({ state, version: 0 }))})`,
+    );
+    await this.page.goto('/');
+    return this;
+  }
+
+  /** Saves `e2e/screenshots/NAME.png`, and fails on any serious or critical finding of axe. */
+  async screenshot(name: string) {
+    await this.page.evaluate('document.fonts.ready');
+    await this.#untilStill();
+    await this.page.screenshot({ path: packageFile(`e2e/screenshots/${name}.png`) });
+    await this.page.evaluate(axe.source);
+    const { violations } = await this.page.evaluate<AxeResults>(`axe.run({ resultTypes: ['violations'] })`);
+    const findings = violations
+      .filter(({ impact }) => GRAVE.includes(impact ?? ''))
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+      );
+    expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+  }
+
+  /** Half-faded text would be misjudged for contrast. A spinner never stops, so this gives up after a few looks. */
+  async #untilStill() {
+    let before = await this.page.screenshot();
+    for (let look = 0; look < 8; look++) {
+      await this.page.waitForTimeout(100);
+      const after = await this.page.screenshot();
+      if (after.equals(before)) return;
+      before = after;
+    }
+  }
+}

@@ -1,0 +1,13 @@
+// Serves the demo to the local network, and the app to a phone through Expo.
+import { spawn } from 'node:child_process';
+import { root, run } from './run.mjs';
+
+// In development the app looks for its server on this port of the computer that runs Expo.
+const demo = spawn(process.execPath, ['dist/server/cli.js', 'demo'], {
+  cwd: root,
+  stdio: ['ignore', 'inherit', 'inherit'],
+  env: { ...process.env, HOST: '0.0.0.0', PORT: '3000' },
+});
+process.on('exit', () => demo.kill());
+run('npm', ['start', '--workspace=app']);
+demo.kill();
