@@ -4,7 +4,7 @@
 //           ── a side declines ────▶ declined
 //           ── its sender withdraws ▶ withdrawn
 //           ── 30 days, or a rule ──▶ expired
-import { daysAfter, LIMITS, type ApproachState, type InterestState } from '@matchmaking/contract';
+import { daysAfter, LIMITS, type ApproachState } from '@matchmaking/contract';
 import { and, eq, gt, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { closeRequests } from '../brokers/request-closing';
 import { brokerRequests } from '../brokers/tables';
@@ -56,7 +56,8 @@ const FINISHED: Partial<Record<ApproachState, string>> = {
   closed: 'This introduction is no longer available.',
 };
 
-function requirePending(work: Work, approach: Approach): void {
+/** Every move starts here, under the approach's locks. The loser of a race is told the present state. */
+export function requirePending(work: Work, approach: Approach): void {
   const state = shownState(work.now, approach);
   const message = FINISHED[state];
   if (message) throw refused('finished', message, { state });
@@ -124,7 +125,6 @@ export async function accept(
   side: Side,
   parties: Record<Side, Party>,
 ): Promise<{ approach: Approach; conversationId: string | null }> {
-  requirePending(work, approach);
   const answer = { [`answer${side}`]: 'accepted' } as const;
   if (approach[side === 'A' ? 'answerB' : 'answerA'] !== 'accepted') {
     return { approach: await move(work, approach, answer), conversationId: null };
@@ -140,7 +140,6 @@ export async function decline(
   side: Side,
   parties: Record<Side, Party>,
 ): Promise<Approach> {
-  requirePending(work, approach);
   const restUntil = daysAfter(work.now, LIMITS.declineRestDays);
   await work.db
     .insert(declines)
@@ -154,7 +153,6 @@ export async function decline(
 }
 
 export function withdraw(work: Work, approach: Approach): Promise<Approach> {
-  requirePending(work, approach);
   return move(work, approach, { state: 'withdrawn' });
 }
 
@@ -166,10 +164,9 @@ export async function closeApproaches(
   which: SQL | undefined,
   { hide = false } = {},
 ): Promise<void> {
-  const state: InterestState = 'expired';
   const closed = await work.db
     .update(approaches)
-    .set({ state, settledAt: work.now, ...(hide && HIDDEN) })
+    .set({ state: 'expired', settledAt: work.now, ...(hide && HIDDEN) })
     .where(and(isPending(work.now), which))
     .returning();
   await announce(work, closed, hide);
