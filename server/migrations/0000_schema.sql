@@ -6,7 +6,7 @@ CREATE TYPE "public"."broker_request_state" AS ENUM('pending', 'vouched', 'decli
 CREATE TYPE "public"."conversation_state" AS ENUM('active', 'blocked', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."mark_kind" AS ENUM('shortlist', 'not_interested', 'family');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('active', 'suspended', 'deleted');--> statement-breakpoint
-CREATE TYPE "public"."audit_action" AS ENUM('dismiss', 'close', 'remove_profile', 'suspend', 'reinstate', 'reverse_points', 'correct_birth_date', 'allow_retry', 'delete_account', 'add_gift_card', 'offer_gift_card', 'withdraw_gift_card', 'load_codes');--> statement-breakpoint
+CREATE TYPE "public"."audit_action" AS ENUM('dismiss', 'remove_profile', 'suspend', 'reinstate', 'reverse_points', 'correct_birth_date', 'allow_retry', 'delete_account', 'add_gift_card', 'offer_gift_card', 'withdraw_gift_card', 'load_codes');--> statement-breakpoint
 CREATE TYPE "public"."gender" AS ENUM('female', 'male', 'other');--> statement-breakpoint
 CREATE TYPE "public"."marital_status" AS ENUM('never_married', 'divorced', 'widowed', 'annulled');--> statement-breakpoint
 CREATE TYPE "public"."profile_state" AS ENUM('draft', 'published', 'paused', 'matched', 'removed');--> statement-breakpoint
