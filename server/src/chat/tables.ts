@@ -25,6 +25,9 @@ export const conversations = pgTable(
     confirmedBAt: column.instant(),
     matchedAt: column.instant(),
     lastSeq: integer().notNull().default(0),
+    /** How many of the other side's messages each side has not read. */
+    unreadA: integer().notNull().default(0),
+    unreadB: integer().notNull().default(0),
     lastActivityAt: column.instant().notNull(),
     createdAt: column.instant().notNull(),
   },
@@ -40,6 +43,8 @@ export const conversations = pgTable(
     index().on(table.brokerId),
   ],
 );
+
+export type ConversationRow = typeof conversations.$inferSelect;
 
 export const messages = pgTable(
   'messages',
@@ -61,5 +66,9 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex().on(table.conversationId, table.seq),
     uniqueIndex().on(table.senderId, table.conversationId, table.clientId),
+    index().on(table.senderId, table.sentAt),
+    index('messages_unread')
+      .on(table.conversationId, table.seq)
+      .where(sql`read_at is null`),
   ],
 );

@@ -1,0 +1,100 @@
+import { LIMITS, type NewReport } from '@matchmaking/contract';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { recall } from '../access/sight';
+import { ownThread, type OwnThread } from '../chat/sides';
+import { messages } from '../chat/tables';
+import type { MemberWork } from '../members/member';
+import { members } from '../members/tables';
+import { spend } from '../platform/allowance';
+import { only } from '../platform/database/statement';
+import { dayInIndia } from '../platform/india-day';
+import { notFound, refused } from '../platform/refusal';
+import type { Work } from '../platform/work';
+import { profiles } from '../profiles/tables';
+import { reportEvidence, reports } from './reports/tables';
+import { blocks } from './tables';
+
+const EVIDENCE_MESSAGES = 50;
+
+async function holderOf(work: Work, profileId: string): Promise<string> {
+  const [profile] = await work.db
+    .select({ holderId: profiles.holderId })
+    .from(profiles)
+    .where(eq(profiles.id, profileId));
+  if (!profile) throw notFound();
+  return profile.holderId;
+}
+
+/** Who answers for what is reported. In a chat that is whoever wrote, even if the profile has changed hands. */
+async function reportedMember(
+  work: MemberWork,
+  { profileId, userId = '' }: NewReport,
+  thread: OwnThread | undefined,
+): Promise<string> {
+  if (!profileId) {
+    if ((await work.db.$count(members, eq(members.id, userId))) === 0) throw notFound();
+    return userId;
+  }
+  if (thread?.theirs.profileId === profileId && thread.theirs.memberId) return thread.theirs.memberId;
+  const blockedByMe = and(eq(blocks.blockerKey, work.member.numberKey), eq(blocks.profileId, profileId));
+  if ((await work.db.$count(blocks, blockedByMe)) > 0) return holderOf(work, profileId);
+  return (await recall(work, profileId)).holderId;
+}
+
+async function attachMessages(work: Work, reportId: string, conversationId: string): Promise<void> {
+  const latest = await work.db
+    .select({ seq: messages.seq, senderId: messages.senderId, body: messages.body, sentAt: messages.sentAt })
+    .from(messages)
+    .where(eq(messages.conversationId, conversationId))
+    .orderBy(desc(messages.seq))
+    .limit(EVIDENCE_MESSAGES);
+  if (latest.length === 0) return;
+  await work.db.insert(reportEvidence).values(latest.map((message) => ({ ...message, reportId })));
+}
+
+/** A report only asks for a moderator: by itself it changes nothing for the member reported. */
+export async function fileReport(work: MemberWork, report: NewReport): Promise<{ id: string }> {
+  const reporterId = work.member.id;
+  const thread = report.conversationId ? await ownThread(work, report.conversationId) : undefined;
+  const memberId = await reportedMember(work, report, thread);
+  if (memberId === reporterId)
+    throw refused('own_account', 'You cannot report yourself or a profile you hold.');
+
+  const until = dayInIndia(work).end;
+  if (!(await spend(work, { bucket: `reports ${reporterId}`, limit: LIMITS.reportsPerDay, until }))) {
+    throw refused('daily_limit', `You can send ${LIMITS.reportsPerDay} reports a day. Try again tomorrow.`);
+  }
+  const { profileId, reason, text } = report;
+  const filed = only(
+    await work.db
+      .insert(reports)
+      .values({ reporterId, memberId, profileId, reason, text: text || null, createdAt: work.now })
+      .returning({ id: reports.id }),
+  );
+  if (thread) await attachMessages(work, filed.id, thread.id);
+  return filed;
+}
+
+type AutomaticReport =
+  | { cause: 'underage_subject'; profileId: string }
+  | { cause: 'birth_date_mismatch'; memberId: string }
+  | { cause: 'broker_holds_side' | 'repeated_match'; memberId: string; pointsEntryId: string };
+
+function sameMatter(report: AutomaticReport): SQL {
+  if ('profileId' in report) return eq(reports.profileId, report.profileId);
+  if ('pointsEntryId' in report) return eq(reports.pointsEntryId, report.pointsEntryId);
+  return eq(reports.memberId, report.memberId);
+}
+
+/** Files nothing while a report on the same matter is open. */
+export async function fileAutomaticReport(work: Work, report: AutomaticReport): Promise<void> {
+  const alreadyOpen = and(eq(reports.state, 'open'), eq(reports.cause, report.cause), sameMatter(report));
+  if ((await work.db.$count(reports, alreadyOpen)) > 0) return;
+  const aboutProfile = 'profileId' in report;
+  await work.db.insert(reports).values({
+    ...report,
+    memberId: aboutProfile ? await holderOf(work, report.profileId) : report.memberId,
+    reason: aboutProfile ? 'underage' : 'other',
+    createdAt: work.now,
+  });
+}
