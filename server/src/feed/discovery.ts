@@ -1,4 +1,4 @@
-import { degree, type FeedQuery, type Page } from '@matchmaking/contract';
+import { degree, type FeedQuery, type Page, type PageQuery } from '@matchmaking/contract';
 import { z } from 'zod';
 import type { Acting } from '../access/acting';
 import { examineSlots, type Sighting } from '../access/sight';
@@ -23,7 +23,8 @@ export function wishOf(work: MemberWork, acting: Acting, query: FeedQuery): Wish
 
 export interface Discovery {
   acting: Acting;
-  query: FeedQuery;
+  wish: Wish;
+  query: PageQuery;
   /** A second member whom each profile's visibility must admit. */
   alsoSeenBy?: number;
   /** The access policy's verdict. */
@@ -33,9 +34,8 @@ export interface Discovery {
 /** A page of the member's network: the index proposes, and proposes more for those that the policy drops. */
 export async function discover(
   work: MemberWork,
-  { acting, query, alsoSeenBy, belongs }: Discovery,
+  { acting, wish, query, alsoSeenBy, belongs }: Discovery,
 ): Promise<Page<Sighting>> {
-  const wish = wishOf(work, acting, query);
   let after = readCursor(work, query, rank);
   const graph = await work.network();
 

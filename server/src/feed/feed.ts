@@ -3,7 +3,7 @@ import { actFor } from '../access/acting';
 import { cardOf, standingOf } from '../access/cards';
 import { belongsInFeed } from '../access/sight';
 import type { MemberWork } from '../members/member';
-import { discover } from './discovery';
+import { discover, wishOf } from './discovery';
 
 export async function feedPage(
   work: MemberWork,
@@ -12,10 +12,12 @@ export async function feedPage(
 ): Promise<Page<FeedCard>> {
   const { member } = work;
   const acting = await actFor(work, profileId, 'browse');
+  const wish = wishOf(work, acting, query);
   if (!member.hasSynced) return { items: [], nextCursor: null };
 
   const { items, nextCursor } = await discover(work, {
     acting,
+    wish,
     query,
     alsoSeenBy: acting.holderId === member.id ? undefined : acting.holderNode,
     belongs: (profile) => belongsInFeed(work, profile),

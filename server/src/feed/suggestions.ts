@@ -64,7 +64,7 @@ export async function suggestionsFor(
     other.admitsViewer && other.subjectKey !== work.member.numberKey && suits(work, client, other);
   const page = await (query.source === 'clients'
     ? amongClients(work, client, query)
-    : discover(work, { acting: client, query, belongs }));
+    : discover(work, { acting: client, wish: wishOf(work, client, query), query, belongs }));
   return mapPage(page, (other) => ({
     ...cardOf(work, other),
     sameHolder: other.holderId === client.holderId,
