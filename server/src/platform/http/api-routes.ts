@@ -1,17 +1,23 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import { api, LIMITS } from '@matchmaking/contract';
+import { api, LIMITS, type Route } from '@matchmaking/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import { createAdmission } from './admission';
 import type { Binding } from './binding';
+import { BodyBudget } from './body-budget';
 import { validateRequest } from './validation';
 
 /** Three times the longest allowed list, so that a list that is too long is told its own limit. */
 const SYNC_BODY_BYTES = 2 * 1024 * 1024;
 /** Below this, compressing costs the server more time than it saves the phone. */
 const COMPRESS_FROM_BYTES = 8 * 1024;
+
+function largeBodyLimit(route: Route): number | undefined {
+  if (route.file === 'upload') return LIMITS.photoBytes;
+  return route === api.syncContacts ? SYNC_BODY_BYTES : undefined;
+}
 
 /** Whatever the content type says, a body is JSON, and an empty one is none. */
 function readBodiesAsJson(app: FastifyInstance): void {
@@ -39,13 +45,18 @@ export async function apiRoutes(
     limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 5, fieldSize: 1024 },
   });
   const admit = createAdmission(app, services);
+  const budget = new BodyBudget();
 
   for (const { route, answer } of bindings) {
+    const bodyLimit = largeBodyLimit(route);
     app.route({
       method: route.method,
       url: route.path,
-      bodyLimit: route === api.syncContacts ? SYNC_BODY_BYTES : undefined,
-      onRequest: (request, reply) => admit(route, request, reply),
+      bodyLimit,
+      async onRequest(request, reply) {
+        await admit(route, request, reply);
+        if (bodyLimit) budget.reserve(request, reply, bodyLimit);
+      },
       async handler(request, reply) {
         validateRequest(route, request);
         reply.header('cache-control', 'no-store');

@@ -16,9 +16,14 @@ export function explainFault(err: unknown, log: FastifyBaseLogger, route?: strin
   );
 }
 
-function tooLarge({ method, routeOptions: { url, bodyLimit } }: FastifyRequest): Refusal {
+function isUpload({ method, routeOptions }: FastifyRequest): boolean {
+  return method === api.addPhoto.method && routeOptions.url === api.addPhoto.path;
+}
+
+function tooLarge(request: FastifyRequest): Refusal {
+  const { url, bodyLimit } = request.routeOptions;
   let message = `That request is over ${bodyLimit / 1024} KB, the most that is accepted.`;
-  if (method === api.addPhoto.method && url === api.addPhoto.path) {
+  if (isUpload(request)) {
     message = `That is too large. Send one photo of at most ${LIMITS.photoBytes / 1024 / 1024} MB.`;
   } else if (url === api.syncContacts.path) {
     message = `That is too large. At most ${LIMITS.contacts.toLocaleString('en-IN')} numbers can be synced.`;
@@ -31,11 +36,13 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.statusCode === 413) return tooLarge(request);
   if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY')
     return refused('invalid', 'The request is not valid JSON.');
-  if (error.code === 'FST_INVALID_MULTIPART_CONTENT_TYPE') {
-    return refused('invalid', 'Send the photo as a file, in the multipart field “photo”.');
+  // The multipart parser gives its errors no code.
+  if (isUpload(request) && /multipart/i.test(error.message)) {
+    return refused('invalid', 'The photo did not arrive whole. Send it as the multipart field “photo”.');
   }
   if (error.statusCode === 403) return new Refusal(403, 'forbidden', 'That is not allowed.');
-  if ((error.statusCode ?? 500) < 500) return refused('invalid', 'The request could not be read.');
+  if ((error.statusCode ?? 500) < 500 || request.raw.readableAborted)
+    return refused('invalid', 'The request could not be read.');
   return explainFault(error, request.log, request.routeOptions.url);
 }
 
