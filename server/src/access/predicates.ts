@@ -9,15 +9,18 @@ export function blockBetween(someKeys: SQLWrapper, otherKeys: SQLWrapper): SQL<b
 }
 
 /**
- * A row `d` of `disabled_brokers` binds the profile `p`. Anyone can make a profile for any number, so
- * only the subject's own choices bind the profile that they hold.
+ * The profile `p` has turned this member off. Its holder's and its subject's choices always bind it.
+ * Anyone can make a profile for any number, so another creator's choice binds only profiles made after
+ * it, and never the one that the subject holds.
  */
-export const DISABLING_BINDS_PROFILE = sql`
-  d.subject_key = p.subject_key and (p.relation <> 'self' or d.set_by_id = p.holder_id)`;
-
-/** The profile `p` has turned this member off. */
 export function hasDisabled(memberId: SQLWrapper | string): SQL<boolean> {
   return sql`exists (
-    select from disabled_brokers d where d.broker_id = ${memberId} and ${DISABLING_BINDS_PROFILE}
+    select from disabled_brokers d
+    where d.broker_id = ${memberId} and d.subject_key = p.subject_key and (
+      d.set_by_id = p.holder_id or p.relation <> 'self' and (
+        d.created_at <= p.created_at
+        or (select number_key from members where id = d.set_by_id) = p.subject_key
+      )
+    )
   )`;
 }

@@ -134,21 +134,23 @@ export async function accept(
   return { approach: accepted, conversationId: await openConversation(work, accepted, holders) };
 }
 
+async function startRest(work: Work, declined: Party, decliner: Party): Promise<void> {
+  const restUntil = daysAfter(work.now, LIMITS.declineRestDays);
+  await work.db
+    .insert(declines)
+    .values({ declinedKey: declined.subjectKey, declinerKey: decliner.subjectKey, restUntil })
+    .onConflictDoUpdate({ target: [declines.declinedKey, declines.declinerKey], set: { restUntil } });
+}
+
 export async function decline(
   work: Work,
   approach: Approach,
   side: Side,
   parties: Record<Side, Party>,
 ): Promise<Approach> {
-  const restUntil = daysAfter(work.now, LIMITS.declineRestDays);
-  await work.db
-    .insert(declines)
-    .values({
-      declinerKey: parties[side].subjectKey,
-      declinedKey: parties[side === 'A' ? 'B' : 'A'].subjectKey,
-      restUntil,
-    })
-    .onConflictDoUpdate({ target: [declines.declinedKey, declines.declinerKey], set: { restUntil } });
+  const other = side === 'A' ? 'B' : 'A';
+  // One that never reached the other side is no decline of them, and was not the subject's own word.
+  if (!approach[`hiddenFrom${other}`]) await startRest(work, parties[other], parties[side]);
   return move(work, approach, { [`answer${side}`]: 'declined', state: 'declined' });
 }
 

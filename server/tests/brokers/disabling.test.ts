@@ -91,6 +91,23 @@ describe('disabling a broker', () => {
     ]);
   });
 
+  it('by one creator binds later profiles for that number, but not another creator’s earlier one', async () => {
+    const { bhavna, devika } = await brokeredPair(world);
+    const [mother, stranger, subject] = [
+      await world.join('Sunita'),
+      await world.join('Stranger'),
+      world.person('Rohan'),
+    ];
+    await mother.sync(bhavna);
+    const son = await publishFor(mother, subject.at(world), 'male');
+    const copy = await publishFor(stranger, subject.at(world), 'male');
+    await stranger.call(api.disableBroker, switchFor(copy, mother));
+    expect((await mother.attempt(api.sendInterest, interest(son, bhavna))).ok).toBe(true);
+
+    await mother.call(api.disableBroker, switchFor(son, devika));
+    expect((await devika.attempt(api.createProfile, formFor(subject, 'male'))).body.message).toBe(SENTENCE);
+  });
+
   it('revives nothing when undone', async () => {
     const { arjun, bhavna, devika } = await brokeredPair(world);
     await devika.call(api.introduce, introduction(arjun, bhavna));

@@ -39,6 +39,18 @@ describe('a profile made for a member', () => {
     );
   });
 
+  it('cannot decline anyone in that member’s name', async () => {
+    const member = await world.join('Rohan', 'male');
+    const [devika, bhavna] = [await world.join('Devika'), await world.join('Bhavna', 'female')];
+    await devika.call(api.updateMe, { body: { brokerMode: true } });
+    await devika.sync(bhavna);
+    await bhavna.sync(member);
+    const copy = await publishFor(devika, member.at(world), 'male', { role: 'broker' });
+    const { id } = await devika.call(api.introduce, introduction(copy, bhavna));
+    await devika.call(api.declineIntroduction, answering(id, copy));
+    expect((await bhavna.attempt(api.sendInterest, interest(bhavna, member))).ok).toBe(true);
+  });
+
   it('cannot be claimed beside their own, but can be removed', async () => {
     const member = await world.join('Rohan', 'male');
     const { mother, son } = await family(member.at(world));
