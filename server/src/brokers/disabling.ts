@@ -133,9 +133,7 @@ export async function listProfileBrokers(
   query: SearchQuery,
 ): Promise<Page<ProfileBroker>> {
   const { subjectKey, holderId, holderKey, role } = await actFor(work, profileId, 'edit');
-  const inNetwork = (await shownContacts(work))
-    .filter(({ isBroker }) => isBroker)
-    .map(({ userId }) => userId);
+  const inNetwork = (await shownContacts(work, { brokersOnly: true })).map(({ userId }) => userId);
   return byOffset(work, query, (offset, count) =>
     brokersOf(work.db, {
       profileId,

@@ -45,7 +45,7 @@ async function engageBroker(work: MemberWork, client: Acting, brokerId: string):
     )
     .where(eq(members.id, brokerId));
   const represents = broker?.role === 'broker';
-  const isKnown = represents || (await shownContacts(work)).some(({ userId }) => userId === brokerId);
+  const isKnown = represents || (await shownContacts(work, { userId: brokerId })).length > 0;
   if (!isKnown) throw notFound();
   await requireEligibleDelegate(work, client.id, brokerId);
   if (!broker?.isWorking) throw refused('not_a_broker', 'They are not making introductions at the moment.');

@@ -12,7 +12,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { actFor, actingFor, type Acting } from '../access/acting';
 import type { ProfileFacts } from '../access/facts';
 import type { MemberWork } from '../members/member';
-import { shownContacts } from '../network/shown-contacts';
+import { keepShown, linkedContacts } from '../network/shown-contacts';
 import { statement } from '../platform/database/statement';
 import { byOffset } from '../platform/paging';
 import type { Work } from '../platform/work';
@@ -58,7 +58,9 @@ export async function consentsOf(
     ({ awaitsSubject, holderId }) => awaitsSubject && holderId === work.member.id,
   );
   if (waiting.length > 0) {
-    const shownKeys = new Set((await shownContacts(work)).map(({ numberKey }) => numberKey));
+    const subjectKeys = new Set(waiting.map(({ subjectKey }) => subjectKey));
+    const subjects = (await linkedContacts(work)).filter(({ numberKey }) => subjectKeys.has(numberKey));
+    const shownKeys = new Set((await keepShown(work, subjects)).map(({ numberKey }) => numberKey));
     for (const { id, subjectKey } of waiting) if (shownKeys.has(subjectKey)) consents.set(id, 'waiting');
     const ids = waiting.map(({ id }) => id);
     const claimed = await work.db.select().from(claims).where(inArray(claims.profileId, ids));
