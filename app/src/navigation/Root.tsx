@@ -6,6 +6,7 @@ import { useRead } from '../hooks/useRead';
 import { t } from '../i18n';
 import { signOut } from '../services/signOut';
 import { confirmAccount, useSession } from '../store/session';
+import { useTurnedAway } from '../store/turnedAway';
 import { RootStack } from './RootStack';
 
 function MemberRoot(): ReactElement {
@@ -33,5 +34,7 @@ function MemberRoot(): ReactElement {
 export function Root(): ReactElement {
   useAppServices();
   const { token, scope } = useSession();
+  const isTurnedAway = useTurnedAway(({ refusal }) => refusal !== null);
+  if (isTurnedAway) return <RootStack stage="turnedAway" />;
   return scope === 'member' ? <MemberRoot key={token} /> : <RootStack stage={scope ?? 'signedOut'} />;
 }

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { colors } from '../constants/theme';
 import { approachesScreens } from './journeys/approaches';
-import { recheckScreens, signInScreens, signUpScreens } from './journeys/auth';
+import { recheckScreens, signInScreens, signUpScreens, turnedAwayScreens } from './journeys/auth';
 import { brokerScreens } from './journeys/broker';
 import { chatScreens } from './journeys/chat';
 import { networkScreens } from './journeys/network';
@@ -17,7 +17,7 @@ import { legalScreens, settingsScreens } from './journeys/settings';
 import type { ScreenProps, StackParams } from './routes';
 import { Tabs } from './Tabs';
 
-export type Stage = 'signedOut' | 'signup' | 'recheck' | 'onboarding' | 'main';
+export type Stage = 'signedOut' | 'signup' | 'recheck' | 'turnedAway' | 'onboarding' | 'main';
 
 type Screens = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -38,6 +38,7 @@ const SCREENS: Record<Stage, Screens> = {
   signedOut: { ...signInScreens, ...legalScreens },
   signup: { ...signUpScreens, ...legalScreens },
   recheck: { ...recheckScreens, ...legalScreens },
+  turnedAway: turnedAwayScreens,
   onboarding: { ...onboardingScreens, ...memberScreens, ...legalScreens },
   main: { Tabs, ...memberScreens, ...legalScreens },
 };

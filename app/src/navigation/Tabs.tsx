@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useDailyContactsSync } from '../hooks/useDailyContactsSync';
 import { Interests } from '../screens/approaches/Interests';
 import { Chats } from '../screens/chat/Chats';
 import { Network } from '../screens/network/Network';
@@ -11,6 +12,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
+  useDailyContactsSync();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Feed" component={Feed} />

@@ -8,6 +8,7 @@ export { Field } from './Field';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Row, Stack } from './Layout';
+export { Lead } from './Lead';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { PersonRow } from './PersonRow';

@@ -1,7 +1,46 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThreeDegrees } from '../../components/auth/ThreeDegrees';
+import { AppText, Button, Icon, Row, Screen, Stack } from '../../components/common';
+import { sizes, space } from '../../constants/theme';
 import { t } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+
+const SHORT_SCREEN = 700;
 
 export function Welcome(): ReactElement {
-  return <Screen title={t('auth.welcome.title')} />;
+  const navigation = useAppNavigation();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t('auth.welcome.start')} onPress={() => navigation.navigate('PhoneEntry')} />
+          <Row gap="sm" justify="center">
+            <Icon name="shield-checkmark-outline" size={sizes.iconSmall} color="muted" />
+            <AppText variant="small" color="muted">
+              {t('auth.welcome.terms')}
+            </AppText>
+          </Row>
+        </>
+      }
+    >
+      <AppText variant="strong" color="peach" center>
+        {t('common.appName')}
+      </AppText>
+      <View style={styles.picture}>
+        <ThreeDegrees />
+      </View>
+      <Stack gap="sm">
+        <AppText role="heading" variant={isShort ? 'title' : 'display'} center>
+          {t('auth.welcome.headline')}
+        </AppText>
+        <AppText color="secondary" center>
+          {t('auth.welcome.lead')}
+        </AppText>
+      </Stack>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ picture: { flexGrow: 1, marginHorizontal: -space.lg } });

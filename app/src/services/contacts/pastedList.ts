@@ -1,0 +1,80 @@
+import { mobileNumbersIn, tidyLine, toAsciiDigits, type CountryCode } from '@matchmaking/contract';
+import { entryOf, type ContactEntry } from './entry';
+import { entriesInVCard, isVCard } from './vcard';
+
+const CELL_BREAK = /[\t,;|]/;
+const DIGIT_RUN = /(\(?\+?\(?\d[\d ()./+\-\u2010-\u2015\u2212]*)/;
+const LABEL = /^(or|and|ext|(mobile|mob|phone|ph|tel|cell|home|work|office|whatsapp)( (no|number))?)$/i;
+const MOST_GROUPS = 7;
+
+/** A spreadsheet shows a long number as 9.87654E+09, and its last digits are then lost. */
+export const ROUNDED_NUMBER = /\d[.,]\d+E\+?\d+/i;
+
+/** Undoes a spreadsheet's 9,87,65,43,210 and 9876543210.00, and drops addresses, whose digits are no number. */
+function plainLine(line: string): string {
+  return toAsciiDigits(line)
+    .replace(/[^\s,;|@]{1,64}@[^\s,;|]+/g, '')
+    .replace(/\b\d{1,3}(,\d{2,3}){2,4},\d{3}\b/g, (grouped) => grouped.replace(/,/g, ''))
+    .replace(/(\d{8})\.0{1,2}\b/g, '$1')
+    .replace(new RegExp(ROUNDED_NUMBER, 'gi'), '');
+}
+
+/** Spaces fall both inside numbers and between them, so the longest stretch that is a number is taken each time. */
+function phonesInRun(run: string, country: CountryCode): string[] {
+  const groups = run.trim().split(/ +/);
+  const phones: string[] = [];
+  let start = 0;
+  while (start < groups.length) {
+    let end = Math.min(start + MOST_GROUPS, groups.length);
+    let found: string[] = [];
+    while (end > start && (found = mobileNumbersIn(groups.slice(start, end).join(' '), country)).length === 0)
+      end--;
+    // What is left of a foreign number must not be read as a local one.
+    if (found.length === 0 && /^\(?(\+|00)/.test(groups[start] ?? '')) break;
+    phones.push(...found);
+    start = Math.max(end, start + 1);
+  }
+  return phones;
+}
+
+function nameIn(text: string): string {
+  const name = text.replace(/^[^\p{L}]+|[\s"'=:<(\-–—*]+$/gu, '');
+  return LABEL.test(name.replace(/\.$/, '')) ? '' : name;
+}
+
+/** A line's names and numbers in turn: text, numbers, text, and so on. */
+function piecesOf(line: string, country: CountryCode): { texts: string[]; numbers: string[][] } {
+  const texts: string[] = [];
+  const numbers: string[][] = [];
+  let words: string[] = [];
+  for (const cell of plainLine(line).split(CELL_BREAK)) {
+    for (const [index, piece] of tidyLine(cell).split(DIGIT_RUN).entries()) {
+      const phones = index % 2 === 1 ? phonesInRun(piece, country) : [];
+      if (phones.length === 0) words.push(nameIn(piece));
+      else {
+        texts.push(words.join(' ').trim());
+        numbers.push(phones);
+        words = [];
+      }
+    }
+  }
+  return { texts: [...texts, words.join(' ').trim()], numbers };
+}
+
+function entriesInLine(line: string, country: CountryCode): ContactEntry[] {
+  const { texts, numbers } = piecesOf(line, country);
+  if (numbers.length === 0) return [entryOf(line, [], country)];
+  // A number without a name of its own is another number of the person beside it.
+  const nameAt = (index: number): string | undefined =>
+    texts[0] ? texts.slice(0, index + 1).findLast(Boolean) : texts.slice(index + 1).find(Boolean);
+  return numbers.map((phones, index) => ({ ...entryOf(nameAt(index) ?? '', [], country), phones }));
+}
+
+/** Numbers as people paste them: alone or beside names, from a message, a spreadsheet or a contact card. */
+export function entriesInList(text: string, country: CountryCode): ContactEntry[] {
+  if (isVCard(text)) return entriesInVCard(text, country);
+  return text
+    .split(/[\r\n\u2028\u2029]+/)
+    .filter((line) => /[\p{L}\p{N}]/u.test(line))
+    .flatMap((line) => entriesInLine(line, country));
+}
