@@ -7,6 +7,8 @@ import { fontFiles } from '../constants/fontFiles';
 import { wipeReadsWithSession } from '../services/api/savedReads';
 import { useIsOnline, watchDeviceNetwork } from '../services/connectivity';
 import { probeServer, startLiveUpdates } from '../services/liveUpdates';
+import { startAlerts } from '../services/push/alerts';
+import { localPushGateway } from '../services/push/gateway';
 import { storesRestored } from '../store/deviceStore';
 import { useSession } from '../store/session';
 
@@ -34,6 +36,7 @@ export function useAppServices(): void {
   useEffect(() => watchDeviceNetwork(), []);
   useEffect(() => wipeReadsWithSession(), []);
   useEffect(() => (memberToken ? startLiveUpdates(memberToken) : undefined), [memberToken]);
+  useEffect(() => (memberToken ? startAlerts(localPushGateway) : undefined), [memberToken]);
 
   useEffect(() => {
     if (isOnline) return undefined;

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { request, type AnyInput, type InputArguments } from '../services/api/client';
+import { pagedReadOptions } from '../services/api/pagedRead';
 import { readKey } from '../services/api/readCache';
 
 interface ReadOptions {
@@ -41,13 +42,7 @@ export function usePagedRead<R extends Route>(
 ): PagedRead<ItemOf<R>> {
   const input = (given ?? {}) as AnyInput;
   const query = useInfiniteQuery({
-    queryKey: [...readKey(route, input), 'paged'],
-    queryFn: ({ pageParam }) =>
-      request(route, { ...input, query: { ...input.query, cursor: pageParam || undefined } }) as Promise<
-        Page<ItemOf<R>>
-      >,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagedReadOptions<ItemOf<R>>(route, input),
     enabled: given !== null,
     placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
   });

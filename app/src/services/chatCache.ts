@@ -1,12 +1,17 @@
-import { api, type Message, type Page } from '@matchmaking/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import { api, type Message, type Page, type Topic } from '@matchmaking/contract';
+import { InfiniteQueryObserver, type InfiniteData } from '@tanstack/react-query';
+import { pagedReadOptions } from './api/pagedRead';
 import { readCache, readKey, refreshReads } from './api/readCache';
 
-/** Refreshes previews and unread counts, but not the threads, which may be many pages long. */
-function refreshChatLists(): void {
+/** Keeps the list of chats saved for offline use, whether or not its tab is ever opened. */
+export function keepChatListFresh(): () => void {
+  return new InfiniteQueryObserver(readCache, pagedReadOptions(api.conversations)).subscribe(() => undefined);
+}
+
+/** Leaves the threads alone: they may be many pages long, and the socket's events patch them. */
+export function refreshAllButThreads(topics: readonly Topic[]): void {
   void refreshReads({
-    predicate: ({ queryKey: [topic, path] }) =>
-      (topic === 'chats' && path !== api.messages.path) || path === api.attention.path,
+    predicate: ({ queryKey: [topic, path] }) => topics.includes(topic as Topic) && path !== api.messages.path,
   });
 }
 
@@ -22,7 +27,7 @@ function changeThread(conversationId: string, change: (pages: Page<Message>[]) =
   );
   // One patch does not make a stale thread whole, and a fetch under way would overwrite it.
   if (wasStale) void refreshReads({ queryKey });
-  refreshChatLists();
+  refreshAllButThreads(['chats']);
 }
 
 export function storeMessage(message: Message): void {

@@ -2,8 +2,8 @@ import { api, type ServerEvents } from '@matchmaking/contract';
 import { AppState } from 'react-native';
 import { call } from './api/client';
 import { refreshReads, refreshTopics } from './api/readCache';
-import { storeMessage, storeReadReceipt } from './chatCache';
-import { onConnectivityChange, setOnline } from './connectivity';
+import { keepChatListFresh, refreshAllButThreads, storeMessage, storeReadReceipt } from './chatCache';
+import { isOnline, onConnectivityChange, setOnline } from './connectivity';
 import { flushOutbox, retireDelivered } from './outbox/delivery';
 import { openSocket, reconnectNow, socket } from './realtime';
 
@@ -14,8 +14,9 @@ function catchUp(): void {
 }
 
 function onConnect(): void {
-  setOnline(true);
-  catchUp();
+  // Coming online catches up too, and once is enough.
+  if (isOnline()) catchUp();
+  else setOnline(true);
 }
 
 /** A dropped socket may be the first sign of an outage; the call's outcome sets the Offline bar. */
@@ -23,7 +24,7 @@ export function probeServer(): void {
   call(api.health).catch(() => undefined);
 }
 
-const onChanged: ServerEvents['changed'] = ({ topics }) => void refreshTopics(topics);
+const onChanged: ServerEvents['changed'] = ({ topics }) => refreshAllButThreads(topics);
 const onClosed = (): void => void refreshTopics(['chats', 'me']);
 
 /** Keeps reads fresh and the queue moving for a signed-in member, until the returned function is called. */
@@ -35,14 +36,16 @@ export function startLiveUpdates(token: string): () => void {
     .on('message:new', storeMessage)
     .on('message:read', storeReadReceipt)
     .on('conversation:closed', onClosed);
-  const closeSocket = openSocket(token);
   const stopWatching = onConnectivityChange((online) => online && catchUp());
+  const releaseChatList = keepChatListFresh();
+  const closeSocket = openSocket(token);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   retireDelivered();
   void flushOutbox();
   return () => {
     foreground.remove();
     stopWatching();
+    releaseChatList();
     socket
       .off('connect', onConnect)
       .off('disconnect', probeServer)

@@ -54,7 +54,11 @@ export async function transmitMessage(payload: MessageSend): Promise<Message> {
     .timeout(REPLY_TIMEOUT_MS)
     .emitWithAck('message:send', payload)
     .catch(() => undefined);
-  if (!ack) throw new ApiError('unreachable');
+  if (!ack) {
+    // A connection that died silently, as on leaving Wi-Fi, would otherwise be trusted until its ping is missed.
+    if (socket.connected) socket.disconnect().connect();
+    throw new ApiError('unreachable');
+  }
   if (!ack.ok) throw new ApiError(ack.retry ? 'failed' : 'refused', ack.error);
   return ack.message;
 }

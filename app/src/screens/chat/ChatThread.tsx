@@ -1,7 +1,93 @@
+import { api, type Conversation } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { BrokerLink } from '../../components/broker/BrokerLink';
+import { ChatAvatar } from '../../components/chat/ChatAvatar';
+import { chatName, onBehalfOf } from '../../components/chat/chatText';
+import { Composer } from '../../components/chat/Composer';
+import { MatchBar } from '../../components/chat/MatchBar';
+import { MessageList } from '../../components/chat/MessageList';
+import { ThreadSafety } from '../../components/chat/ThreadSafety';
+import { AppText, ErrorState, LoadingState, Notice, Screen, Stack, Tappable } from '../../components/common';
+import { sizes } from '../../constants/theme';
+import { useConversation, useReadReceipt } from '../../hooks/useConversations';
+import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useDraft } from '../../store/chatDrafts';
 
-export function ChatThread(): ReactElement {
-  return <Screen title={t('chat.chatThread.title')} />;
+function ProfileLink({ conversation }: { conversation: Conversation }): ReactElement {
+  const navigation = useAppNavigation();
+  const { other, mine, state } = conversation;
+  const avatar = <ChatAvatar conversation={conversation} size={sizes.target} />;
+  if (other?.veiled !== false) return avatar;
+  // The profile behind a closed chat may have changed hands.
+  const as = state === 'active' ? mine.profileId : null;
+  return (
+    <Tappable
+      aria-label={t('chat.openProfile', { name: other.firstName })}
+      onPress={() => navigation.navigate('ProfileDetail', { profileId: other.profileId, as })}
+    >
+      {avatar}
+    </Tappable>
+  );
+}
+
+function ClosedNotice({ conversationId }: { conversationId: string }): ReactElement {
+  const draft = useDraft(conversationId).trim();
+  return (
+    <>
+      {draft ? (
+        <AppText selectable variant="small" color="muted" numberOfLines={4}>
+          {t('chat.closedDraft', { body: draft })}
+        </AppText>
+      ) : null}
+      <Notice tone="neutral" icon="lock-closed-outline" message={t('chat.closed')} />
+    </>
+  );
+}
+
+function Thread({
+  conversation,
+  fetchedAt,
+}: {
+  conversation: Conversation;
+  fetchedAt: number;
+}): ReactElement {
+  const { id, state, mine, other, broker } = conversation;
+  const history = usePagedRead(api.messages, { params: { id } });
+  const theirNewest = history.items.find(({ senderProfileId }) => senderProfileId !== mine.profileId);
+  const theirProfileId = other?.profileId ?? theirNewest?.senderProfileId;
+  const isActive = state === 'active';
+  useReadReceipt(conversation, theirNewest, fetchedAt);
+
+  return (
+    <Screen
+      scroll={false}
+      title={chatName(conversation)}
+      subtitle={onBehalfOf(conversation)}
+      leading={<ProfileLink conversation={conversation} />}
+      actions={theirProfileId && <ThreadSafety conversation={conversation} profileId={theirProfileId} />}
+      pinned={
+        (broker !== null || isActive) && (
+          <Stack gap="xs">
+            {isActive && <MatchBar conversation={conversation} />}
+            {broker && <BrokerLink broker={broker} viaProfileId={isActive ? mine.profileId : undefined} />}
+          </Stack>
+        )
+      }
+      footer={isActive ? <Composer conversationId={id} /> : <ClosedNotice conversationId={id} />}
+    >
+      <MessageList conversation={conversation} history={history} />
+    </Screen>
+  );
+}
+
+export function ChatThread({ route }: ScreenProps<'ChatThread'>): ReactElement {
+  const { data, error, refetch, fetchedAt } = useConversation(route.params.conversationId);
+  if (data && error?.kind !== 'refused') return <Thread conversation={data} fetchedAt={fetchedAt} />;
+  return (
+    <Screen title={t('chat.title')}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  );
 }

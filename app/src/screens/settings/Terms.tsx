@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
-import { t } from '../../i18n';
+import { LegalPage } from '../../components/settings/LegalPage';
 
 export function Terms(): ReactElement {
-  return <Screen title={t('settings.terms.title')} />;
+  return <LegalPage name="terms" />;
 }

@@ -98,9 +98,13 @@ async function sendWhatCanBeSent(): Promise<void> {
       retryDelay = FIRST_RETRY_MS;
     } catch (thrown) {
       const error = ApiError.from(thrown);
-      if (error.kind === 'refused') recordRefusal(entry, error);
-      else if (goesFirst(entry) || !isOnline()) return;
-      else heldLanes.add(laneOf(entry));
+      if (error.kind === 'refused') {
+        recordRefusal(entry, error);
+        continue;
+      }
+      changeEntries(({ id }) => id === entry.id, { status: 'waiting', refusal: error.reply?.message });
+      if (goesFirst(entry) || !isOnline()) return;
+      heldLanes.add(laneOf(entry));
     }
   }
 }

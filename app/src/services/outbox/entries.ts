@@ -7,7 +7,7 @@ export interface Queued {
   id: string;
   /** `sent` lasts only until the reads that it changed have been fetched again. */
   status: 'sending' | 'waiting' | 'refused' | 'sent';
-  /** The server's message, once it has refused. */
+  /** The server's message, once it has refused or asked to wait. */
   refusal?: string;
   queuedAt: string;
 }
