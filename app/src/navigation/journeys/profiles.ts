@@ -6,7 +6,8 @@ import { Shortlist } from '../../screens/profiles/Shortlist';
 
 export type ProfilesParams = {
   ProfileEditor: { profileId?: string; relation?: Relation } | undefined;
-  ProfileDetail: { profileId: string };
+  /** `as` is the profile to view it for: the active one unless given, and none when null. */
+  ProfileDetail: { profileId: string; as?: string | null };
   Shortlist: undefined;
   HiddenProfiles: undefined;
 };

@@ -1,7 +1,67 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { api } from '@matchmaking/contract';
+import { useState, type ReactElement } from 'react';
+import { ShowMore } from '../../components/approaches/ShowMore';
+import { AppText, Button, Screen, Section, UnsentWrites } from '../../components/common';
+import { NumberChooser, type ChosenNumber } from '../../components/contacts/NumberChooser';
+import { spacedNumber } from '../../components/contacts/spacedNumber';
+import { BlockedPerson, useBlockedPeople } from '../../components/privacy/BlockedPerson';
+import { useQueuedWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
+import { ApiError } from '../../services/api/ApiError';
+import { hashNumber } from '../../services/contacts/hashing';
+import { toast } from '../../store/overlays';
 
 export function HideMeFrom(): ReactElement {
-  return <Screen title={t('privacy.hideMeFrom.title')} />;
+  const [chosen, setChosen] = useState<ChosenNumber | null>(null);
+  const [fault, setFault] = useState<string>();
+  const block = useQueuedWrite(api.block, { inlineError: true });
+  const { query, people } = useBlockedPeople();
+  const numbers = people.filter(({ isMember }) => !isMember);
+
+  const hide = async (): Promise<void> => {
+    if (!chosen) return setFault(t('privacy.hideMeFrom.numberNeeded'));
+    const name = chosen.name || spacedNumber(chosen.phone);
+    const body = { phoneHash: await hashNumber(chosen.phone) };
+    const result = await block.run(
+      { body },
+      { label: t('privacy.hideMeFrom.label', { name }), savedName: name },
+    );
+    if (result.status === 'refused') return setFault(result.error.message);
+    if (result.status === 'ignored') return;
+    toast(
+      t(`privacy.hideMeFrom.${result.status}`, { name }),
+      result.status === 'sent' ? 'success' : 'warning',
+    );
+    setChosen(null);
+  };
+
+  return (
+    <Screen title={t('privacy.hideMeFrom.title')}>
+      <AppText color="secondary">{t('privacy.hideMeFrom.explanation')}</AppText>
+      <NumberChooser
+        label={t('privacy.hideMeFrom.number')}
+        value={chosen}
+        onChange={(number) => {
+          setChosen(number);
+          setFault(undefined);
+        }}
+        error={fault}
+      />
+      <Button
+        icon="eye-off-outline"
+        label={t('privacy.hideMeFrom.hide')}
+        loading={block.isPending}
+        onPress={() => hide().catch((error: unknown) => setFault(ApiError.from(error).message))}
+      />
+      <UnsentWrites routes={[api.block, api.unblock]} />
+      {numbers.length > 0 && (
+        <Section title={t('privacy.hideMeFrom.list')}>
+          {numbers.map((person) => (
+            <BlockedPerson key={person.id} person={person} />
+          ))}
+        </Section>
+      )}
+      <ShowMore query={query} />
+    </Screen>
+  );
 }

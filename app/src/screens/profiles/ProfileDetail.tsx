@@ -1,7 +1,45 @@
+import { api } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { EmptyState, QueryState, Screen } from '../../components/common';
+import { OtherProfile } from '../../components/profileDetail/OtherProfile';
+import { OwnPreview } from '../../components/profileDetail/OwnPreview';
+import { useActiveProfile } from '../../hooks/useActiveProfile';
+import { useIsHidden } from '../../hooks/useOutboxEntries';
+import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ProfileDetail(): ReactElement {
-  return <Screen title={t('profiles.profileDetail.title')} />;
+export function ProfileDetail({ route, navigation }: ScreenProps<'ProfileDetail'>): ReactElement {
+  const { profileId: id, as } = route.params;
+  const active = useActiveProfile();
+  const isHidden = useIsHidden();
+  const actingId = as === undefined ? active.profile?.id : (as ?? undefined);
+  const awaitsActive = as === undefined && active.query.isPending;
+  const query = useRead(api.profile, awaitsActive ? null : { params: { id }, query: { as: actingId } });
+  const isGone = query.error?.status === 404 || isHidden(id, query.data?.managedBy?.userId);
+  const profile = isGone || query.error?.kind === 'refused' ? undefined : query.data;
+
+  // One client of a broker can be a match for another, and is then shown like anyone else.
+  const isPreview = profile?.isMine && (!profile.standing || profile.degree === null);
+  if (profile) {
+    return isPreview ? (
+      <OwnPreview profile={profile} />
+    ) : (
+      <OtherProfile profile={profile} actingId={actingId} />
+    );
+  }
+  return (
+    <Screen title={t('profiles.profileDetail.title')}>
+      {isGone ? (
+        <EmptyState
+          icon="moon-outline"
+          title={t('profiles.profileDetail.goneTitle')}
+          message={t('profiles.profileDetail.goneMessage')}
+          action={{ label: t('profiles.profileDetail.goBack'), onPress: navigation.goBack }}
+        />
+      ) : (
+        <QueryState query={query}>{() => null}</QueryState>
+      )}
+    </Screen>
+  );
 }
