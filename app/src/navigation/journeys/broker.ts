@@ -5,7 +5,8 @@ import { IntroductionComposer } from '../../screens/broker/IntroductionComposer'
 export type BrokerParams = {
   BrokerDesk: undefined;
   IntroductionComposer: { clientProfileId?: string; targetProfileId?: string } | undefined;
-  BrokerCard: { userId: string; viaProfileId?: string };
+  /** With `name`, they can be disabled, reported and blocked even when their card cannot be read. */
+  BrokerCard: { userId: string; name?: string; viaProfileId?: string };
 };
 
 export const brokerScreens = { BrokerDesk, IntroductionComposer, BrokerCard };

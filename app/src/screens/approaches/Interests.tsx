@@ -1,7 +1,113 @@
+import { api, type InboxTab, type MyProfile } from '@matchmaking/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { ApproachCard, SentRequestCard } from '../../components/approaches/InboxCards';
+import { useSharedSafetySheet } from '../../components/approaches/SafetyButton';
+import {
+  EmptyState,
+  PagedList,
+  QueryState,
+  Screen,
+  SegmentedTabs,
+  UnsentWrites,
+} from '../../components/common';
+import { ActingForStrip } from '../../components/profiles/ActingForStrip';
+import { useActiveProfile } from '../../hooks/useActiveProfile';
+import { useInbox } from '../../hooks/useInbox';
+import { useQueuedWrites } from '../../hooks/useOutboxEntries';
 import { t } from '../../i18n';
+import { useAppNavigation, type TabParams } from '../../navigation/routes';
 
-export function Interests(): ReactElement {
-  return <Screen title={t('approaches.interests.title')} />;
+const TABS = ['received', 'sent', 'introductions'] as const;
+const ICONS = {
+  received: 'heart-outline',
+  sent: 'paper-plane-outline',
+  introductions: 'people-outline',
+} as const;
+const SENDS = [api.sendInterest, api.askBroker, api.introduce];
+
+function captionOf({ role, displayName: name }: MyProfile, tab: InboxTab): string | undefined {
+  if (role === 'broker') return t('approaches.interests.caption.carriedOnly', { name });
+  if (tab === 'sent') return undefined;
+  return t(`approaches.interests.caption.${role === 'helper' ? 'holderAnswers' : tab}`, { name });
+}
+
+interface InboxProps {
+  profile: MyProfile;
+  tab: InboxTab;
+  onTab: (tab: InboxTab) => void;
+}
+
+function Inbox({ profile, tab, onTab }: InboxProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { entries, counts, query } = useInbox(profile.id, tab);
+  const hasUnsent = useQueuedWrites(SENDS).some(({ status }) => status !== 'sent');
+  const [onSafety, safetySheet] = useSharedSafetySheet();
+  const tabs = TABS.map((value) => ({ value, label: t(`approaches.tabs.${value}`), count: counts[value] }));
+  return (
+    <Screen
+      title={t('approaches.interests.title')}
+      scroll={false}
+      pinned={
+        <>
+          <ActingForStrip />
+          <SegmentedTabs tabs={tabs} value={tab} onChange={onTab} />
+        </>
+      }
+    >
+      <PagedList
+        key={`${profile.id} ${tab}`}
+        query={query}
+        items={entries}
+        keyOf={({ id }) => id}
+        caption={captionOf(profile, tab)}
+        header={hasUnsent ? <UnsentWrites routes={SENDS} /> : null}
+        renderItem={(row) =>
+          'kind' in row ? (
+            <ApproachCard row={row} acting={profile} onSafety={onSafety} />
+          ) : (
+            <SentRequestCard row={row} acting={profile} onSafety={onSafety} />
+          )
+        }
+        empty={
+          <EmptyState
+            icon={ICONS[tab]}
+            title={t(`approaches.interests.empty.${tab}.title`)}
+            message={t(`approaches.interests.empty.${tab}.message`)}
+            action={{
+              label: t('approaches.interests.empty.action'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+            }}
+          />
+        }
+      />
+      {safetySheet}
+    </Screen>
+  );
+}
+
+export function Interests({ route, navigation }: BottomTabScreenProps<TabParams, 'Interests'>): ReactElement {
+  const stack = useAppNavigation();
+  const { profile, query } = useActiveProfile();
+  if (profile) {
+    const tab = route.params?.tab ?? 'received';
+    return <Inbox profile={profile} tab={tab} onTab={(next) => navigation.setParams({ tab: next })} />;
+  }
+  return (
+    <Screen title={t('approaches.interests.title')}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon="heart-outline"
+            title={t('approaches.interests.noProfile.title')}
+            message={t('approaches.interests.noProfile.message')}
+            action={{
+              label: t('approaches.interests.noProfile.action'),
+              onPress: () => stack.navigate('ProfileEditor'),
+            }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
