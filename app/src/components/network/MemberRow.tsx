@@ -19,7 +19,7 @@ export function MemberRow({
       avatarSize={48}
       caption={knownAs === name ? undefined : t('network.network.joinedAs', { name })}
       chip={isBroker && <Chip icon="ribbon" label={t('network.network.broker')} />}
-      onPress={isBroker ? () => navigation.navigate('BrokerCard', { userId }) : undefined}
+      onPress={isBroker ? () => navigation.navigate('BrokerCard', { userId, name }) : undefined}
       trailing={
         <IconButton
           plain

@@ -13,6 +13,7 @@ import {
   Stack,
   TextField,
 } from '../../components/common';
+import { space } from '../../constants/theme';
 import { useSignUp } from '../../hooks/useSignUp';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -21,10 +22,10 @@ function Agreement(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Stack gap="none">
-      <AppText variant="small" color="muted" center>
+      <AppText variant="small" color="muted">
         {t('auth.ageGate.agreement')}
       </AppText>
-      <Row wrap gap="none" justify="center">
+      <Row wrap gap="none" style={{ marginLeft: -space.lg }}>
         <Button
           variant="quiet"
           compact
@@ -89,6 +90,7 @@ export function AgeGate(): ReactElement {
           onChange={(checked) => pledge.set(checked ? PLEDGE_VERSION : undefined)}
           error={pledge.error}
         />
+        <Agreement />
       </Field>
       <TextField
         label={t('auth.ageGate.referralCode')}
@@ -100,7 +102,6 @@ export function AgeGate(): ReactElement {
         onChangeText={referral.set}
         error={referral.error}
       />
-      <Agreement />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { entriesInVCard, isVCard } from './vcard';
 const CELL_BREAK = /[\t,;|]/;
 const DIGIT_RUN = /(\(?\+?\(?\d[\d ()./+\-\u2010-\u2015\u2212]*)/;
 const LABEL = /^(or|and|ext|(mobile|mob|phone|ph|tel|cell|home|work|office|whatsapp)( (no|number))?)$/i;
+const NAME_COLUMN = /^((first|given|middle|last|family|full|contact|sur) ?)?name$|^नाम$/i;
 const MOST_GROUPS = 7;
 
 /** A spreadsheet shows a long number as 9.87654E+09, and its last digits are then lost. */
@@ -64,17 +65,45 @@ function piecesOf(line: string, country: CountryCode): { texts: string[]; number
 function entriesInLine(line: string, country: CountryCode): ContactEntry[] {
   const { texts, numbers } = piecesOf(line, country);
   if (numbers.length === 0) return [entryOf(line, [], country)];
-  // A number without a name of its own is another number of the person beside it.
-  const nameAt = (index: number): string | undefined =>
-    texts[0] ? texts.slice(0, index + 1).findLast(Boolean) : texts.slice(index + 1).find(Boolean);
-  return numbers.map((phones, index) => ({ ...entryOf(nameAt(index) ?? '', [], country), phones }));
+  const namesComeFirst = Boolean(texts[0]);
+  let name = '';
+  return numbers.map((phones, index) => {
+    // After a name, a number without one of its own is that person's too.
+    name = namesComeFirst ? texts[index] || name : (texts[index + 1] ?? '');
+    return { ...entryOf(name, [], country), phones };
+  });
+}
+
+/** If this line is a spreadsheet's header, what gives the name in each row below it. */
+function nameReaderFrom(header: string): ((row: string) => string) | undefined {
+  const separator = CELL_BREAK.exec(header)?.[0];
+  if (!separator) return undefined;
+  const cellsOf = (row: string): string[] =>
+    row.replace(/"([^"]*)"/g, (_, quoted: string) => quoted.replaceAll(separator, ' ')).split(separator);
+  const isName = cellsOf(header).map((title) => NAME_COLUMN.test(tidyLine(title)));
+  if (!isName.includes(true)) return undefined;
+  return (row) =>
+    cellsOf(row)
+      .filter((_, column) => isName[column])
+      .join(' ');
 }
 
 /** Numbers as people paste them: alone or beside names, from a message, a spreadsheet or a contact card. */
 export function entriesInList(text: string, country: CountryCode): ContactEntry[] {
   if (isVCard(text)) return entriesInVCard(text, country);
-  return text
-    .split(/[\r\n\u2028\u2029]+/)
-    .filter((line) => /[\p{L}\p{N}]/u.test(line))
-    .flatMap((line) => entriesInLine(line, country));
+  const lines = text.split(/[\r\n\u2028\u2029]+/).filter((line) => /[\p{L}\p{N}]/u.test(line));
+  let nameInRow: ReturnType<typeof nameReaderFrom>;
+  return lines.flatMap((line) => {
+    const entries = entriesInLine(line, country);
+    const phones = entries.flatMap((entry) => entry.phones);
+    const header = phones.length === 0 ? nameReaderFrom(line) : undefined;
+    if (header) {
+      nameInRow = header;
+      return [];
+    }
+    const name = nameInRow?.(line);
+    // A row typed under the table may hold its number where the name would be.
+    if (name === undefined || /\d{5}/.test(name)) return entries;
+    return [{ ...entryOf(name, [], country), phones }];
+  });
 }

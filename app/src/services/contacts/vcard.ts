@@ -18,22 +18,25 @@ function unfoldedLines(text: string): string[] {
     const isBoundary = /^\s*(BEGIN|END):VCARD/i.test(line);
     // Some Android versions end a name's last line with `=` too.
     const isNextProperty = isBoundary || /^[\w.-]+[;:][^=]*[;:]|^(TEL|FN)[;:]/.test(line);
-    if (endsSoftly && !isNextProperty) lines.push(`${lines.pop()?.slice(0, -1)}${line}`);
+    if (endsSoftly && !isNextProperty) lines.push(`${lines.pop()?.trimEnd().slice(0, -1)}${line}`);
     else if (/^[ \t]/.test(line) && !isBoundary) lines.push(`${lines.pop() ?? ''}${line.slice(1)}`);
     else {
       lines.push(line.trimStart());
       isQuoted = QUOTED_PRINTABLE.test(line);
     }
-    endsSoftly = isQuoted && line.endsWith('=');
+    endsSoftly = isQuoted && line.trimEnd().endsWith('=');
   }
   return lines;
 }
 
 function fromQuotedPrintable(value: string): string {
-  return value.replace(/=$/, '').replace(/(?:=[0-9a-f]{2})+/gi, (run) => {
-    const bytes = run.split('=').slice(1);
-    return new TextDecoder().decode(Uint8Array.from(bytes, (byte) => parseInt(byte, 16)));
-  });
+  return value
+    .trimEnd()
+    .replace(/=$/, '')
+    .replace(/(?:=[0-9a-f]{2})+/gi, (run) => {
+      const bytes = run.split('=').slice(1);
+      return new TextDecoder().decode(Uint8Array.from(bytes, (byte) => parseInt(byte, 16)));
+    });
 }
 
 function unescaped(value: string): string {
