@@ -1,0 +1,50 @@
+import type { Facts, Member, Profile } from '../facts';
+import { areBlocked, ownerOf } from './network';
+
+export function delegateRoleOf(facts: Facts, member: Member, profile: Profile) {
+  return facts.representations.find(
+    (row) => row.state === 'active' && row.delegateId === member.id && row.profileId === profile.id,
+  )?.role;
+}
+
+export function isShutOut(facts: Facts, member: Member, profile: Profile) {
+  return profile.holder !== member && areBlocked(facts, [member.numberKey], profile.numbers);
+}
+
+export function roleOf(facts: Facts, member: Member, profile: Profile) {
+  if (profile.state === 'removed') return undefined;
+  if (profile.holder === member) return 'holder';
+  if (!profile.holder.isActive || isShutOut(facts, member, profile)) return undefined;
+  return delegateRoleOf(facts, member, profile);
+}
+
+export function holds(facts: Facts, member: Member, profile: Profile) {
+  return roleOf(facts, member, profile) === 'holder';
+}
+
+export function holdsOrHelps(facts: Facts, member: Member, profile: Profile) {
+  return ['holder', 'helper'].includes(roleOf(facts, member, profile) ?? '');
+}
+
+export function hasOwnProfile(facts: Facts, member: Member) {
+  return facts.liveProfiles.some((profile) => profile.isOwn && profile.holder === member);
+}
+
+/** Someone else made it for a member, who has not taken it over. */
+export function awaitsSubject(facts: Facts, profile: Profile) {
+  return !profile.isOwn && !!ownerOf(facts, profile.subjectKey);
+}
+
+/**
+ * A disabling follows the subject's number, so that a new profile does not escape it. Anyone can make a
+ * profile for any number, so a third person's choice binds only profiles made later, and never the subject's own.
+ */
+export function hasDisabled(facts: Facts, profile: Profile, memberId: string | null) {
+  return facts.disablings.some(({ brokerId, subjectKey, setById, createdAt }) => {
+    if (brokerId !== memberId || subjectKey !== profile.subjectKey) return false;
+    const isSubjectsChoice = facts.member(setById).numberKey === subjectKey;
+    return (
+      setById === profile.holderId || (!profile.isOwn && (isSubjectsChoice || createdAt <= profile.createdAt))
+    );
+  });
+}
