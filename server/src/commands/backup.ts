@@ -60,7 +60,8 @@ export async function backUp(settings: Settings, file: string): Promise<void> {
 
 async function unpack(file: string, folder: string): Promise<Snapshot> {
   try {
-    await extract({ file, cwd: folder, strict: true });
+    // Synchronously, because otherwise files are still being written after a failure is reported.
+    extract({ file, cwd: folder, strict: true, sync: true });
     return await readSnapshot(folder);
   } catch (error) {
     throw new OperatorError(`${file} cannot be read as a whole backup (${(error as Error).message}).`);

@@ -1,3 +1,4 @@
+import { loadDemo } from '../demo/load-demo';
 import { assertCodesCanBeDelivered, demoSettings, type Settings } from '../platform/settings';
 import { scheduleSweeps } from '../platform/sweeps';
 import type { Services } from '../platform/services';
@@ -30,5 +31,5 @@ export function serve(settings: Settings): Promise<void> {
 }
 
 export function demo(settings: Settings): Promise<void> {
-  return run(demoSettings(settings));
+  return run(demoSettings(settings), loadDemo);
 }
