@@ -56,13 +56,17 @@ export async function deleteAccount(work: Work, account: Account): Promise<void>
   if (account.deletedAt) return;
   const { id, numberKey } = account;
   const theirs = await work.db
-    .select({ id: profiles.id, state: profiles.state })
+    .select({ id: profiles.id, state: profiles.state, photoIds: profiles.photoIds })
     .from(profiles)
     .where(or(eq(profiles.holderId, id), eq(profiles.subjectKey, numberKey)));
   const idsOf = (rows: typeof theirs): string[] => rows.map((profile) => profile.id);
 
   await withdrawFromNetwork(work, id);
   await retireProfiles(work, idsOf(theirs.filter(({ state }) => state !== 'removed')));
+  // Nobody sees a removed profile. The ids let erasure finish the job, should the photo store be away just now.
+  for (const { id: profileId, photoIds } of theirs) {
+    await work.db.update(profiles).set({ photoIds }).where(eq(profiles.id, profileId));
+  }
   await hideTraces(work, account, idsOf(theirs));
   await eraseContacts(work, account);
   await work.db

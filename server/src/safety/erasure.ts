@@ -8,7 +8,8 @@ import { conversations } from '../chat/tables';
 import { members } from '../members/tables';
 import type { Services } from '../platform/services';
 import { reading, transact, type Work } from '../platform/work';
-import { profiles } from '../profiles/tables';
+import { discardPhotos } from '../profiles/photo-files';
+import { profiles, type ProfileRow } from '../profiles/tables';
 import { representations } from '../representation/tables';
 import { invites } from '../rewards/tables';
 import { reportEvidence, reports } from './reports/tables';
@@ -61,7 +62,7 @@ async function forgetNumbers(work: Work, numberKeys: string[]): Promise<void> {
   await db.update(invites).set({ inviteeKey: null }).where(inArray(invites.inviteeKey, keys));
 }
 
-async function keepNumberSuspended(work: Work, numberKey: string, deletedAt: Date): Promise<void> {
+async function keepNumberSuspended(work: Work, numberKey: string): Promise<void> {
   await work.db.insert(members).values({
     numberKey,
     status: 'suspended',
@@ -70,24 +71,30 @@ async function keepNumberSuspended(work: Work, numberKey: string, deletedAt: Dat
     birthDate: '1900-01-01',
     referralCode: randomUUID(),
     pledgeVersion: NO_PLEDGE,
-    pledgedAt: deletedAt,
-    lastActiveAt: deletedAt,
-    createdAt: deletedAt,
-    deletedAt,
+    pledgedAt: work.now,
+    lastActiveAt: work.now,
+    createdAt: work.now,
+    deletedAt: work.now,
   });
 }
 
-async function erase(work: Work, { id, numberKey, status, deletedAt }: Account): Promise<void> {
-  if (!deletedAt) return;
+/** The member's own profiles, and those that others had made for their number by the time they left. */
+function profilesOf(work: Work, { id, numberKey, deletedAt }: Account): Promise<ProfileRow[]> {
   const madeForThem = and(
     eq(profiles.subjectKey, numberKey),
     eq(profiles.state, 'removed'),
-    lte(profiles.createdAt, deletedAt),
+    lte(profiles.createdAt, deletedAt ?? work.now),
   );
-  const theirs = await work.db
-    .select({ id: profiles.id, subjectKey: profiles.subjectKey })
+  return work.db
+    .select()
     .from(profiles)
     .where(or(eq(profiles.holderId, id), madeForThem));
+}
+
+async function eraseRows(work: Work, memberId: string): Promise<void> {
+  const account = await lockAccount(work, memberId);
+  const { id, numberKey, status } = account;
+  const theirs = await profilesOf(work, account);
   const profileIds = theirs.map((profile) => profile.id);
 
   await pseudonymiseReports(work, id, profileIds);
@@ -98,14 +105,24 @@ async function erase(work: Work, { id, numberKey, status, deletedAt }: Account):
     .delete(conversations)
     .where(and(isNull(conversations.memberA), isNull(conversations.memberB)));
   await forgetNumbers(work, [numberKey, ...theirs.map(({ subjectKey }) => subjectKey)]);
-  if (status === 'suspended') await keepNumberSuspended(work, numberKey, deletedAt);
+  if (status === 'suspended') await keepNumberSuspended(work, numberKey);
+}
+
+/** Photos go first: once the rows are gone, nothing says which they were. */
+async function erase(services: Services, account: Account): Promise<void> {
+  const theirs = await profilesOf(reading(services), account);
+  await discardPhotos(
+    services.photos,
+    theirs.flatMap(({ photoIds }) => photoIds),
+  );
+  await transact(services, (work) => eraseRows(work, account.id));
 }
 
 /** Erases deleted accounts whose time has come, each in its own transaction. */
 export async function sweepErasures(services: Services): Promise<void> {
   const { db, now } = reading(services);
   const due = await db
-    .select({ id: members.id })
+    .select()
     .from(members)
     .where(
       and(
@@ -113,8 +130,8 @@ export async function sweepErasures(services: Services): Promise<void> {
         or(eq(members.status, 'deleted'), ne(members.pledgeVersion, NO_PLEDGE)),
       ),
     );
-  for (const { id } of due) {
-    await transact(services, async (work) => erase(work, await lockAccount(work, id))).catch((err: unknown) =>
+  for (const account of due) {
+    await erase(services, account).catch((err: unknown) =>
       services.log.error({ err }, 'An account was not erased; the next sweep tries again'),
     );
   }
