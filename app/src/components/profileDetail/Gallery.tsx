@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { t } from '../../i18n';
-import { Avatar, Photo, Row, Stack, Tappable } from '../common';
+import { Avatar, Photo, Row, Tappable } from '../common';
 
 const THUMBNAIL = 44;
 const WITHOUT_PHOTO = 120;
@@ -16,7 +16,7 @@ export function Gallery({ name, photoIds }: { name: string; photoIds: string[] }
     t('profiles.photoOf', { position: index + 1, total: photoIds.length });
   if (photoIds.length === 0) return <Avatar name={name} size={WITHOUT_PHOTO} />;
   return (
-    <Stack gap="sm">
+    <View>
       <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <ScrollView
           ref={pages}
@@ -39,7 +39,7 @@ export function Gallery({ name, photoIds }: { name: string; photoIds: string[] }
         </ScrollView>
       </View>
       {photoIds.length > 1 && (
-        <Row gap="xs" justify="center">
+        <Row gap="none" style={styles.thumbnails}>
           {photoIds.map((photoId, index) => (
             <Tappable
               key={photoId}
@@ -52,12 +52,20 @@ export function Gallery({ name, photoIds }: { name: string; photoIds: string[] }
           ))}
         </Row>
       )}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: 1, borderRadius: radius.lg, overflow: 'hidden', backgroundColor: colors.surface },
+  thumbnails: {
+    position: 'absolute',
+    bottom: space.sm,
+    alignSelf: 'center',
+    padding: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.scrim,
+  },
   thumbnail: {
     width: THUMBNAIL,
     height: THUMBNAIL,

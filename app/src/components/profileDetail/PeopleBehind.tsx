@@ -43,7 +43,8 @@ export function PeopleBehind({ profile }: { profile: ProfileDetail }): ReactElem
     const name = savedNames[userId] ?? backer.name;
     const row = { name, caption: roles.join(' · ') };
     if (userId === myId) return <PersonRow key={userId} {...row} />;
-    const openCard = (): void => navigation.navigate('BrokerCard', { userId, viaProfileId: profile.id });
+    const openCard = (): void =>
+      navigation.navigate('BrokerCard', { userId, name, viaProfileId: profile.id });
     const label = t('profiles.profileDetail.safetyFor', { name });
     const trailing = isBroker ? (
       <Icon name="chevron-forward" color="muted" />

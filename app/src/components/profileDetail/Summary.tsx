@@ -5,7 +5,7 @@ import { AppText, Chip, Notice, Row, Stack } from '../common';
 import { StandingChip } from '../profiles/StandingChip';
 
 export function Summary({ profile }: { profile: ProfileDetail }): ReactElement {
-  const { displayName: name, age, degree, introducedBy, standing } = profile;
+  const { displayName: name, age, introducedBy, standing } = profile;
   const marriageAge = { age: LIMITS.maleMarriageAge };
   return (
     <Stack gap="sm">
@@ -16,7 +16,6 @@ export function Summary({ profile }: { profile: ProfileDetail }): ReactElement {
         <AppText color="secondary">{[profile.city, profile.occupation].filter(Boolean).join(' · ')}</AppText>
       </Stack>
       <Row wrap gap="sm">
-        {degree && <Chip icon="git-network-outline" label={t(`common.degree.${degree}`)} />}
         {introducedBy && (
           <Chip
             icon="ribbon-outline"

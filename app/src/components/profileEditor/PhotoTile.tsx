@@ -9,7 +9,7 @@ import { Chip, Icon, Photo, Tappable } from '../common';
 function UnsentImage({ file }: { file: string }): ReactElement {
   const [uri, setUri] = useState<string>();
   useEffect(() => void photoFileUri(file).then(setUri), [file]);
-  return <Image source={uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+  return <Image source={uri} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />;
 }
 
 interface PhotoTileProps {

@@ -109,7 +109,8 @@ export function AgeRange({ ages, onChange }: AgeRangeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', height: sizes.target },
+  // A browser would otherwise select text during one drag, and carry that text off with the next.
+  track: { flexDirection: 'row', height: sizes.target, userSelect: 'none' },
   half: { overflow: 'hidden' },
   slider: { position: 'absolute', height: sizes.target },
 });

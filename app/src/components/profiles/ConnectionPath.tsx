@@ -32,9 +32,11 @@ export function ConnectionPath({
   const { degree, connectorCount } = connection;
   if (degree === null) return null;
 
-  const asKnown = (person: Person): Person => ({ ...person, name: savedNames[person.userId] ?? person.name });
-  const connectors = connection.connectors.map(asKnown);
-  const manager = managedBy ? asKnown(managedBy).name : undefined;
+  const connectors = connection.connectors.map((person) => ({
+    ...person,
+    name: savedNames[person.userId] ?? person.name,
+  }));
+  const manager = managedBy ? (savedNames[managedBy.userId] ?? firstNameOf(managedBy.name)) : undefined;
   const firstName = firstNameOf(name);
   const path = { degree, connectors, connectorCount, name: manager ?? firstName };
   const you: PathStop = {

@@ -1,5 +1,5 @@
 import { api } from '@matchmaking/contract';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { OtherProfile } from '../../components/profileDetail/OtherProfile';
 import { OwnPreview } from '../../components/profileDetail/OwnPreview';
@@ -8,6 +8,7 @@ import { useIsHidden } from '../../hooks/useOutboxEntries';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { refreshReads } from '../../services/api/readCache';
 
 export function ProfileDetail({ route, navigation }: ScreenProps<'ProfileDetail'>): ReactElement {
   const { profileId: id, as } = route.params;
@@ -16,8 +17,14 @@ export function ProfileDetail({ route, navigation }: ScreenProps<'ProfileDetail'
   const actingId = as === undefined ? active.profile?.id : (as ?? undefined);
   const awaitsActive = as === undefined && active.query.isPending;
   const query = useRead(api.profile, awaitsActive ? null : { params: { id }, query: { as: actingId } });
-  const isGone = query.error?.status === 404 || isHidden(id, query.data?.managedBy?.userId);
+  const isNotFound = query.error?.status === 404;
+  const isGone = isNotFound || isHidden(id, query.data?.managedBy?.userId);
   const profile = isGone || query.error?.kind === 'refused' ? undefined : query.data;
+
+  // The card that led here is out of date.
+  useEffect(() => {
+    if (isNotFound) void refreshReads({ queryKey: [api.feed.topic, api.feed.path] });
+  }, [isNotFound]);
 
   // One client of a broker can be a match for another, and is then shown like anyone else.
   const isPreview = profile?.isMine && (!profile.standing || profile.degree === null);
