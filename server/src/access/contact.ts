@@ -3,7 +3,7 @@ import type { MemberWork } from '../members/member';
 import { only } from '../platform/database/statement';
 import { forbidden, notFound, refused, type Refusal } from '../platform/refusal';
 import { actingFor, powerRefusal, seesWholeInbox, type Acting } from './acting';
-import { pastTies } from './facts';
+import { pastTies } from './dealings';
 import { examine, type Sighting } from './sight';
 
 export function brokerDisabled(): Refusal {

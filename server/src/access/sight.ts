@@ -2,16 +2,8 @@ import { LIMITS, type Degree } from '@matchmaking/contract';
 import type { MemberWork } from '../members/member';
 import { only } from '../platform/database/statement';
 import { notFound } from '../platform/refusal';
-import {
-  dealingsWith,
-  factsByIds,
-  factsBySlots,
-  pastTies,
-  type Dealing,
-  type PairFacts,
-  type PairViewpoint,
-  type ProfileFacts,
-} from './facts';
+import { dealingsWith, pastTies, type Dealing } from './dealings';
+import { factsByIds, factsBySlots, type PairFacts, type PairViewpoint, type ProfileFacts } from './facts';
 
 /** `veiled` shows an age and a city, and nothing else. */
 export type Sight = 'none' | 'veiled' | 'full';
