@@ -17,5 +17,8 @@ export const marks = pgTable(
     kind: markKindType().notNull(),
     seq: column.seq(),
   },
-  (table) => [primaryKey({ columns: [table.profileId, table.targetId] }), index().on(table.targetId)],
+  (table) => [
+    primaryKey({ columns: [table.profileId, table.targetId] }),
+    index().on(table.targetId, table.kind),
+  ],
 );
