@@ -6,7 +6,7 @@ import { Person, type Site } from '../support/person';
 // Tabs, line breaks and backslashes are what a copy between databases gets wrong.
 const GREETING = 'नमस्ते 🙏\tAsha\n\\N \\. "hello"';
 
-export function portrait() {
+function portrait() {
   return sharp({ create: { width: 600, height: 800, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();

@@ -59,6 +59,7 @@ export class Caller {
     const response = await fetch(url, {
       method: route.method,
       body: encode(input),
+      signal: AbortSignal.timeout(60_000),
       headers: { ...(this.token && { authorization: `Bearer ${this.token}` }), ...input.headers },
     });
     const { status, ok, headers } = response;

@@ -19,6 +19,7 @@ export class MemberSocket {
     const opened = new MemberSocket(io(url, options));
     return new Promise<MemberSocket>((resolve, reject) => {
       opened.socket.on('connect', () => resolve(opened));
+      opened.socket.on('disconnect', (reason) => reject(new Error(`Socket disconnected: ${reason}`)));
       opened.socket.on('connect_error', (error) => {
         opened.close();
         reject(error);
@@ -27,6 +28,7 @@ export class MemberSocket {
   }
 
   send(conversationId: string, body: string, clientId: string = randomUUID()): Promise<SendAck> {
+    if (!this.socket.connected) return Promise.reject(new Error('The socket is disconnected'));
     return this.socket.timeout(15_000).emitWithAck('message:send', { conversationId, body, clientId });
   }
 
