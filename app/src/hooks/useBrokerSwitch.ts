@@ -1,4 +1,5 @@
 import { api, type MyProfile, type Person, type ProfileBroker } from '@matchmaking/contract';
+import { isOwnProfile } from '../components/profiles/profileRole';
 import { t } from '../i18n';
 import { queueOrExplain } from '../services/approachMoves';
 import { confirm, toast } from '../store/overlays';
@@ -40,7 +41,10 @@ export function useBrokerSwitch(
 
   const disable = async (): Promise<void> => {
     const isSure = await confirm({
-      title: t('broker.disable.question', { name, profile: profile.displayName }),
+      title: t(`broker.disable.${isOwnProfile(profile) ? 'questionOwn' : 'question'}`, {
+        name,
+        profile: profile.displayName,
+      }),
       message: `${whatEnds(ties).join(' ')}\n\n${t('broker.disable.afterwards')}`,
       confirmLabel: t('broker.disable.confirm'),
       icon: 'hand-left-outline',

@@ -50,7 +50,6 @@ export function ApproachCard({ row, acting, onSafety }: InboxCardProps<InboxRow>
         highlight={isOnlyThroughBroker ? t('approaches.introducedBy', { name: broker.name }) : undefined}
         onSafety={onSafety}
       />
-      <QuotedNote note={row.note} />
       {broker && <BrokerLink broker={broker} />}
       {helper && (
         <BrokerLink
@@ -60,6 +59,7 @@ export function ApproachCard({ row, acting, onSafety }: InboxCardProps<InboxRow>
           label={t('approaches.sentByHelper', { name: helper.name })}
         />
       )}
+      <QuotedNote note={row.note} />
       {actions.length > 0 && (
         <Moves id={id}>
           {actions.includes('withdraw') && <WithdrawButton kind={kind} id={id} name={name} />}
@@ -87,12 +87,12 @@ export function SentRequestCard({ row, acting, onSafety }: InboxCardProps<Broker
     <Card>
       <StatusLine {...row} status={requestStatus(state)} />
       <OtherSide other={target} onSafety={onSafety} />
-      <QuotedNote note={row.note} />
       <BrokerLink
         broker={broker}
         icon="people"
         label={t('approaches.request.asked', { name: broker.name })}
       />
+      <QuotedNote note={row.note} />
       {state === 'pending' && acting.role !== 'broker' && (
         <Moves id={id}>
           <WithdrawButton kind="request" id={id} name={nameInSentence(target)} />

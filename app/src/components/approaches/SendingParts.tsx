@@ -45,7 +45,7 @@ export function Allowance({
   const counts = useRead(api.inboxCounts, { params: { id: profileId } }).data;
   if (!counts) return null;
   const left = counts[`${kind}sLeft`];
-  const time = dayjs(counts.resetsAt).format('h:mm a');
+  const time = dayjs(counts.resetsAt).format('h:mm\u00a0a');
   const text = t(`approaches.allowance.${kind}`, { left, limit: DAILY_LIMITS[kind], time });
   if (left === 0) return <Notice tone="warning" title={t('approaches.allowance.spent')} message={text} />;
   return (

@@ -40,15 +40,13 @@ function ClientLines({ client, ...row }: ClientLinesProps): ReactElement {
     openApproaches,
   } = client;
   const standing = consent === 'managed' && role !== 'holder' ? 'managedByFamily' : consent;
-  const facts = [city, openApproaches > 0 && t('broker.clients.open', { count: openApproaches })];
+  const facts = [
+    t('broker.clients.age', { age }),
+    city,
+    openApproaches > 0 && t('broker.clients.open', { count: openApproaches }),
+  ];
   return (
-    <PersonRow
-      {...row}
-      name={name}
-      title={t('profiles.nameAndAge', { name, age })}
-      photoId={photoId}
-      caption={facts.filter(Boolean).join(' · ')}
-    >
+    <PersonRow {...row} name={name} photoId={photoId} caption={facts.filter(Boolean).join(' · ')}>
       <Row wrap gap="xs" style={styles.chips}>
         {waitingRequests > 0 && <Chip label={t('broker.clients.requests', { count: waitingRequests })} />}
         <Chip label={t(`broker.clients.consent.${standing}`)} tone={CONSENT_TONES[consent]} />

@@ -1,6 +1,5 @@
 import { api, type InboxTab, type MyProfile } from '@matchmaking/contract';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ApproachCard, SentRequestCard } from '../../components/approaches/InboxCards';
 import { useSharedSafetySheet } from '../../components/approaches/SafetyButton';
 import {
@@ -16,7 +15,7 @@ import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useInbox } from '../../hooks/useInbox';
 import { useQueuedWrites } from '../../hooks/useOutboxEntries';
 import { t } from '../../i18n';
-import { useAppNavigation, type TabParams } from '../../navigation/routes';
+import { useAppNavigation, type TabProps } from '../../navigation/routes';
 
 const TABS = ['received', 'sent', 'introductions'] as const;
 const ICONS = {
@@ -86,13 +85,14 @@ function Inbox({ profile, tab, onTab }: InboxProps): ReactElement {
   );
 }
 
-export function Interests({ route, navigation }: BottomTabScreenProps<TabParams, 'Interests'>): ReactElement {
-  const stack = useAppNavigation();
+export function Interests({ route: { params } }: TabProps<'Interests'>): ReactElement {
+  const navigation = useAppNavigation();
   const { profile, query } = useActiveProfile();
-  if (profile) {
-    const tab = route.params?.tab ?? 'received';
-    return <Inbox profile={profile} tab={tab} onTab={(next) => navigation.setParams({ tab: next })} />;
-  }
+  // The member's choice stands until another screen asks for a tab.
+  const [choice, setChoice] = useState({ tab: params?.tab ?? 'received', params });
+  if (params !== choice.params) setChoice({ tab: params?.tab ?? choice.tab, params });
+  if (profile)
+    return <Inbox profile={profile} tab={choice.tab} onTab={(tab) => setChoice({ tab, params })} />;
   return (
     <Screen title={t('approaches.interests.title')}>
       <QueryState query={query}>
@@ -103,7 +103,7 @@ export function Interests({ route, navigation }: BottomTabScreenProps<TabParams,
             message={t('approaches.interests.noProfile.message')}
             action={{
               label: t('approaches.interests.noProfile.action'),
-              onPress: () => stack.navigate('ProfileEditor'),
+              onPress: () => navigation.navigate('ProfileEditor'),
             }}
           />
         )}

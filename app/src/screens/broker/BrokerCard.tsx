@@ -15,6 +15,7 @@ import {
   Stack,
 } from '../../components/common';
 import { ConnectionPath } from '../../components/profiles/ConnectionPath';
+import { isOwnProfile } from '../../components/profiles/profileRole';
 import { SafetySheet, useBlock } from '../../components/safety/SafetySheet';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { usePagedRead, useRead } from '../../hooks/useRead';
@@ -23,7 +24,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 
 const NO_TIES = { disabled: false, represents: null, pendingApproaches: 0, pendingRequests: 0 };
 
-function Record({ card, isMe }: { card: Card; isMe: boolean }): ReactElement {
+function TrackRecord({ card, isMe }: { card: Card; isMe: boolean }): ReactElement {
   const { name, matches, memberSince, degree } = card;
   return (
     <>
@@ -47,7 +48,11 @@ function Disabling({ profile, broker }: { profile: MyProfile; broker: Person }):
   });
   const listed = items.find(({ userId }) => userId === broker.userId);
   return (
-    <SettingsGroup title={t('broker.card.forProfile', { name: profile.displayName })}>
+    <SettingsGroup
+      title={t(`broker.card.${isOwnProfile(profile) ? 'forOwnProfile' : 'forProfile'}`, {
+        name: profile.displayName,
+      })}
+    >
       <DisableSwitch
         profile={profile}
         broker={broker}
@@ -104,7 +109,7 @@ export function BrokerCard({ route }: ScreenProps<'BrokerCard'>): ReactElement {
           action={{ label: t('common.retry'), onPress: card.refetch }}
         />
       ) : (
-        <QueryState query={card}>{(data) => <Record card={data} isMe={isMe} />}</QueryState>
+        <QueryState query={card}>{(data) => <TrackRecord card={data} isMe={isMe} />}</QueryState>
       )}
       {broker && profile && can('govern') && <Disabling profile={profile} broker={broker} />}
       {broker && <Safety broker={broker} />}

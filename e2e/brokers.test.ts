@@ -1,0 +1,259 @@
+import { api } from '@matchmaking/contract';
+import { expect, test } from 'vitest';
+import { eventually, useStage } from './support';
+import { answerDialog, button, introduce, openFromMore, openTab, shownText } from './support/approaching';
+import { SMALL_PHONE } from './support/matches';
+
+const stage = useStage();
+const { world } = stage;
+
+const TURNED_OFF = 'This member has turned off introductions from you.';
+
+/** Devika represents Asha, and knows Bharat. */
+async function circle() {
+  const devika = await world.join('Devika Joshi');
+  const asha = await world.join('Asha Kulkarni', 'female');
+  const bharat = await world.join('Bharat Rao', 'male', { city: 'Mumbai', occupation: 'Architect' });
+  await devika.sync(asha, bharat);
+  await devika.represent(asha);
+  return { devika, asha, bharat };
+}
+
+async function openDesk(broker, options?) {
+  const visit = await stage.signInAs(broker, options);
+  await openFromMore(visit, 'Broker dashboard');
+  return visit;
+}
+
+async function openIntroductions(person) {
+  const visit = await stage.signInAs(person);
+  await openTab(visit, 'Interests');
+  await openTab(visit, 'Introductions');
+  return visit;
+}
+
+const vouchTick = ({ page }) => page.getByRole('checkbox', { name: 'I vouch for this introduction' });
+const disableSwitch = ({ page }) => page.getByRole('switch', { name: /^Disable Devika Joshi/ });
+
+test('acceptance 7: Send stays disabled without the vouch tick; with it, both sides see the broker named', async () => {
+  const { devika, asha, bharat } = await circle();
+  const [hers, his] = [await openIntroductions(asha), await openIntroductions(bharat)];
+  const desk = await openDesk(devika);
+
+  await button(desk, 'New introduction').click();
+  await button(desk, /^Asha Kulkarni/).waitFor();
+  await desk.screenshot('composer-client');
+  await button(desk, /^Asha Kulkarni/).click();
+  await button(desk, /^Bharat, 28/).waitFor();
+  await desk.screenshot('composer-target');
+  await button(desk, /^Bharat, 28/).click();
+  await desk.page
+    .getByRole('textbox', { name: 'Note (optional)' })
+    .fill('I have known both families for years.');
+  expect(await button(desk, 'Send').isDisabled()).toBe(true);
+  await desk.screenshot('composer-unvouched');
+  await vouchTick(desk).click();
+  await button(desk, 'Send').click();
+
+  for (const visit of [hers, his]) await button(visit, 'Vouched by Devika Joshi').waitFor();
+  await his.screenshot('interests-introduction');
+  await button(hers, 'Accept Bharat').click();
+  await shownText(his, 'They accepted').waitFor();
+  await openTab(desk, 'Introductions');
+  await shownText(desk, /^Accepted$/).waitFor();
+  await shownText(desk, 'Not answered').waitFor();
+  await desk.screenshot('desk-introductions');
+
+  await button(his, 'Accept Asha').click();
+  await answerDialog(his, 'Later');
+  await button(hers, 'Open chat with Bharat').waitFor();
+  await shownText(desk, 'No open introductions').waitFor();
+});
+
+test('acceptance 8: disabling a broker rejects their new introduction and removes the pending one', async () => {
+  const { devika, asha, bharat } = await circle();
+  const charu = await world.join('Charu', 'female');
+  await devika.represent(charu);
+  await introduce(devika, asha, bharat);
+  const [phone, tablet] = [await openIntroductions(bharat), await openIntroductions(bharat)];
+  await button(tablet, 'Vouched by Devika Joshi').waitFor();
+  const desk = await openDesk(devika);
+  await openTab(desk, 'Clients');
+  await button(desk, 'Introduce Charu').click();
+  await button(desk, /^Bharat, 28/).click();
+  await vouchTick(desk).click();
+
+  await button(phone, 'Vouched by Devika Joshi').click();
+  await shownText(phone, 'matches made').waitFor();
+  await phone.screenshot('broker-card');
+  await disableSwitch(phone).click();
+  await shownText(phone, 'Their 1 pending introduction or interest will be closed and hidden.').waitFor();
+  await phone.screenshot('broker-disable');
+  await answerDialog(phone, 'Disable');
+
+  await shownText(tablet, 'No introductions yet').waitFor();
+  await button(desk, 'Send').click();
+  await desk.page.getByRole('alert').getByText(TURNED_OFF, { exact: true }).waitFor();
+  await desk.screenshot('composer-turned-off');
+  expect(await bharat.inbox('introductions')).toEqual([]);
+});
+
+test('a broker disabled offline is off on that device at once, and on the server after reconnecting', async () => {
+  const { devika, asha, bharat } = await circle();
+  await introduce(devika, asha, bharat);
+  const hers = await openIntroductions(asha);
+  await button(hers, 'Vouched by Devika Joshi').waitFor();
+  await openFromMore(hers, 'Privacy & brokers');
+  await disableSwitch(hers).scrollIntoViewIfNeeded();
+  await hers.context.setOffline(true);
+
+  await disableSwitch(hers).click();
+  await shownText(hers, 'They will stop representing this profile.').waitFor();
+  await answerDialog(hers, 'Disable');
+  await shownText(hers, 'Applied on this device').waitFor();
+  expect(await disableSwitch(hers).isChecked()).toBe(true);
+  await hers.screenshot('broker-switches');
+  await button(hers, 'Back').click();
+  await openTab(hers, 'Interests');
+  await shownText(hers, 'No introductions yet').waitFor();
+
+  await hers.context.setOffline(false);
+  await eventually(async () => (await devika.list(api.brokerClients)).length === 0);
+});
+
+test('a request to a broker stays hidden from its target until the broker vouches for it', async () => {
+  const devika = await world.join('Devika Joshi');
+  const [asha, bharat] = [await world.join('Asha', 'female'), await world.join('Bharat', 'male')];
+  await devika.call(api.updateMe, { body: { brokerMode: true, showAsConnector: true } });
+  await devika.sync(bharat);
+  await asha.sync(devika);
+  const [hers, desk] = [await stage.signInAs(asha), await openDesk(devika)];
+
+  await button(hers, /^Bharat, 28/).click();
+  await button(hers, 'Ask a broker to introduce').click();
+  await hers.page.getByRole('radio', { name: /^Devika Joshi/ }).click();
+  await shownText(hers, 'Asking also approves Devika Joshi as a broker').waitFor();
+  await hers.page.getByRole('textbox', { name: /Note for the broker/ }).fill('Do you know his parents well?');
+  await hers.screenshot('ask-broker');
+  await button(hers, 'Approve and ask').click();
+  await shownText(hers, 'A broker has been asked').waitFor();
+  await button(hers, 'Back').click();
+  await openTab(hers, 'Interests');
+  await openTab(hers, 'Sent');
+  await shownText(hers, 'With the broker').waitFor();
+  await hers.screenshot('interests-request');
+  expect(await bharat.inbox()).toEqual([]);
+
+  await shownText(desk, 'Do you know his parents well?').waitFor();
+  await desk.screenshot('desk-today');
+  await button(desk, 'Vouch for Asha and Bharat').click();
+  await desk.page.getByRole('textbox', { name: 'Note (optional)' }).fill('A kind family.');
+  expect(await button(desk, 'Send').isDisabled()).toBe(true);
+  await vouchTick(desk).click();
+  await desk.screenshot('desk-vouch');
+  await button(desk, 'Send').click();
+
+  await button(hers, 'Vouched by Devika Joshi').waitFor();
+  await shownText(desk, 'No request is waiting for you.').waitFor();
+  expect(await bharat.inbox()).toMatchObject([{ note: 'A kind family.', broker: { name: 'Devika Joshi' } }]);
+});
+
+test('a side that the other may not see yet is veiled, and a withdrawn introduction is no longer available', async () => {
+  const { devika, asha, bharat } = await circle();
+  await bharat.call(api.updatePrivacy, { params: { id: bharat.profileId }, body: { visibleDegree: 1 } });
+  await introduce(devika, asha, bharat, 'Bharat is a family friend.');
+  const hers = await openIntroductions(asha);
+  await shownText(hers, 'Shown in full once they accept').waitFor();
+  expect(await hers.page.getByText('Bharat').count()).toBe(0);
+  await hers.screenshot('interests-veiled');
+
+  const desk = await openDesk(devika);
+  await button(desk, /Open introductions/).click();
+  await button(desk, 'Withdraw: Asha and Bharat').click();
+  await answerDialog(desk, 'Withdraw');
+  await shownText(hers, /^No longer available$/).waitFor();
+  await hers.screenshot('interests-gone');
+});
+
+test('a broker acting for a client introduces them from a profile, and can filter for someone else', async () => {
+  const { devika, asha, bharat } = await circle();
+  const farhan = await world.join('Farhan', 'male', { city: 'Nashik' });
+  await devika.sync(asha, bharat, farhan);
+  const desk = await stage.signInAs(devika, SMALL_PHONE);
+  await button(desk, /^Bharat, 28/).click();
+  await button(desk, 'Introduce').waitFor();
+  await desk.screenshot('profile-for-client-small');
+  await button(desk, 'Introduce').click();
+  await button(desk, 'Change Bharat').click();
+
+  await button(desk, 'Filters').click();
+  await desk.page.getByRole('textbox', { name: 'City' }).fill('Nashik');
+  await button(desk, 'View the profile of Bharat').waitFor({ state: 'detached' });
+  await answerDialog(desk, 'Close');
+  await button(desk, /^Farhan, 28/).click();
+  await vouchTick(desk).click();
+  await desk.screenshot('composer-small');
+  await button(desk, 'Send').click();
+  await eventually(async () => (await farhan.inbox('introductions')).length === 1);
+});
+
+test('a broker who holds both profiles is told why, and offered an invite instead of Send', async () => {
+  const devika = await world.join('Devika Joshi');
+  await devika.call(api.updateMe, { body: { brokerMode: true } });
+  for (const [displayName, gender] of [
+    ['Isha', 'female'],
+    ['Kabir', 'male'],
+  ] as const) {
+    const subject = { subjectHash: world.person().hash, subjectAgreed: true };
+    await devika.publish(gender, { displayName, relation: 'friend', role: 'broker', ...subject });
+  }
+  const desk = await openDesk(devika);
+  await openTab(desk, 'Clients');
+  await button(desk, 'Introduce Isha').click();
+  await openTab(desk, 'Other clients');
+  await button(desk, /^Kabir, 28/).click();
+
+  await shownText(desk, 'one person cannot accept for both').waitFor();
+  await button(desk, 'Invite one to claim').waitFor();
+  expect(await button(desk, 'Send').count()).toBe(0);
+  await desk.screenshot('composer-same-holder');
+});
+
+test('clients are paged and searched, on a small phone too', async () => {
+  const { devika } = await circle();
+  for (let client = 10; client < 40; client++) {
+    const subject = { subjectHash: world.person().hash, subjectAgreed: true };
+    const displayName = `Venkatalakshmi Subramaniam ${client}`;
+    await devika.publish('female', { displayName, relation: 'friend', role: 'broker', ...subject });
+  }
+  const desk = await openDesk(devika, SMALL_PHONE);
+  await button(desk, /^31\s*Clients/).waitFor();
+  await desk.screenshot('desk-today-small');
+  await button(desk, /^31\s*Clients/).click();
+  await shownText(desk, /^Approved$/).waitFor();
+  await desk.screenshot('desk-clients-small');
+
+  await desk.page.mouse.move(160, 400);
+  await eventually(async () => {
+    await desk.page.mouse.wheel(0, 1500);
+    return button(desk, /^Introduce .* 39$/).count();
+  });
+  await desk.page.getByRole('textbox', { name: 'Search by name or city' }).fill('  asha ');
+  await button(desk, 'Introduce Asha Kulkarni').waitFor();
+  await eventually(async () => (await button(desk, /^Introduce /).count()) === 1);
+});
+
+test('switching broker mode off says what it closes, and switching on brings the dashboard back', async () => {
+  const { devika, asha, bharat } = await circle();
+  await introduce(devika, asha, bharat);
+  const desk = await openDesk(devika);
+  await desk.page.getByRole('switch', { name: /^Broker mode/ }).click();
+  await shownText(desk, 'Your 1 open introduction or interest will close.').waitFor();
+  await answerDialog(desk, 'Switch off');
+  await button(desk, 'Switch on broker mode').waitFor();
+  await desk.screenshot('desk-off');
+  expect(await bharat.inbox('introductions')).toMatchObject([{ state: 'closed' }]);
+
+  await button(desk, 'Switch on broker mode').click();
+  await button(desk, /^1\s*Clients/).waitFor();
+});

@@ -1,0 +1,155 @@
+import { api, LIMITS } from '@matchmaking/contract';
+import { expect, test } from 'vitest';
+import { eventually, useStage } from './support';
+import { answerDialog, button, openTab, sendInterest, shownText } from './support/approaching';
+import { pictured, SMALL_PHONE } from './support/matches';
+
+const stage = useStage();
+const { world } = stage;
+
+async function acquaintances() {
+  const [asha, bharat] = [
+    await world.join('Asha Kulkarni', 'female'),
+    await world.join('Bharat Rao', 'male'),
+  ];
+  await asha.sync(bharat);
+  await bharat.sync(asha);
+  return { asha, bharat };
+}
+
+async function openInterestForm(visit, name) {
+  await button(visit, new RegExp(`^${name}, 28`)).click();
+  await button(visit, 'Send interest').click();
+  await shownText(visit, /interests left today/).waitFor();
+}
+
+test('an interest arrives live with its note, and accepting it leads into the chat', async () => {
+  const { asha, bharat } = await acquaintances();
+  const [hers, his] = [await stage.signInAs(asha), await stage.signInAs(bharat)];
+  await openTab(his, 'Interests');
+  await shownText(his, 'No interests received yet').waitFor();
+  await his.screenshot('interests-empty');
+
+  await openInterestForm(hers, 'Bharat');
+  await shownText(hers, '20 of 20 interests left today. Resets at 12:00 am.').waitFor();
+  const note = hers.page.getByRole('textbox', { name: 'Note (optional)' });
+  await note.fill('x'.repeat(LIMITS.noteLength + 1));
+  await button(hers, 'Send interest').click();
+  await shownText(hers, 'A note can be at most 500 characters.').waitFor();
+  await note.fill('We both read on trains. Our families know each other from Pune.');
+  await button(hers, 'Back').click();
+  await button(hers, 'Send interest').click();
+  expect(await note.inputValue()).toContain('We both read on trains');
+  await hers.screenshot('interest-send');
+  await button(hers, 'Send interest').click();
+  await shownText(hers, 'Waiting for Bharat to answer').waitFor();
+
+  await shownText(his, 'We both read on trains').waitFor();
+  await shownText(his, '30 days left').waitFor();
+  await his.page.getByRole('tab', { name: 'Received, 1' }).waitFor();
+  await his.screenshot('interests-received');
+  await button(his, 'Accept Asha').click();
+  await shownText(his, 'You can now chat with Asha').waitFor();
+  await his.screenshot('interest-accepted');
+  await answerDialog(his, 'Open chat');
+  await his.page.getByRole('textbox', { name: /message/i }).waitFor();
+  await button(hers, 'Open chat').waitFor();
+});
+
+test('declining and withdrawing each ask first, and the other side sees the result', async () => {
+  const { asha, bharat } = await acquaintances();
+  const chetan = await world.join('Chetan', 'male');
+  await asha.sync(bharat, chetan);
+  await sendInterest(asha, bharat);
+  await sendInterest(asha, chetan);
+  const [hers, his] = [await stage.signInAs(asha), await stage.signInAs(bharat)];
+  await openTab(hers, 'Interests');
+  await openTab(hers, 'Sent');
+
+  await openTab(his, 'Interests');
+  await button(his, 'Decline Asha').click();
+  await shownText(his, 'cannot approach this profile again for 90 days').waitFor();
+  await answerDialog(his, 'Decline');
+  await shownText(his, 'You declined').waitFor();
+  await shownText(hers, /^Declined$/).waitFor();
+  await hers.screenshot('interests-sent');
+
+  await button(hers, 'Withdraw: Chetan').click();
+  await answerDialog(hers, 'Withdraw');
+  await shownText(hers, /^Withdrawn$/).waitFor();
+  expect((await chetan.inbox()).map(({ state }) => state)).toEqual(['withdrawn']);
+});
+
+test('a sender can be blocked from their row, which leaves the inbox at once', async () => {
+  const bharat = await world.join('Bharat', 'male');
+  const sender = await pictured(world, 'Venkatalakshmi Subramaniam', 'female', {
+    city: 'Thiruvananthapuram',
+    occupation: 'Senior research officer in marine biology',
+  });
+  await sender.sync(bharat);
+  await sendInterest(sender, bharat, 'Our grandmothers were at school together, and mine still talks of it.');
+  const his = await stage.signInAs(bharat, SMALL_PHONE);
+  await openTab(his, 'Interests');
+  await button(his, 'Accept Venkatalakshmi').waitFor();
+  await his.screenshot('interests-small');
+
+  await button(his, 'Report or block Venkatalakshmi').click();
+  await button(his, /^Block Venkatalakshmi/).click();
+  await answerDialog(his, 'Block');
+  await shownText(his, 'No interests received yet').waitFor();
+});
+
+test('an interest that would cross a pending one leads to that one, and accepts nothing', async () => {
+  const { asha, bharat } = await acquaintances();
+  const hers = await stage.signInAs(asha);
+  await openInterestForm(hers, 'Bharat');
+  await sendInterest(bharat, asha);
+
+  await shownText(hers, 'Bharat got there first').waitFor();
+  await hers.screenshot('interest-crossed');
+  await button(hers, 'See their interest').click();
+  await shownText(hers, 'Waiting for you').waitFor();
+  expect((await asha.inbox()).map(({ state }) => state)).toEqual(['pending']);
+});
+
+test('an interest written offline waits as "Not sent – retry", then goes once', async () => {
+  const { asha, bharat } = await acquaintances();
+  const hers = await stage.signInAs(asha);
+  await openInterestForm(hers, 'Bharat');
+  await hers.context.setOffline(true);
+  await hers.page.getByRole('textbox', { name: 'Note (optional)' }).fill('Written on the train');
+  await button(hers, 'Send interest').click();
+  await button(hers, 'Not sent – retry').waitFor();
+  await button(hers, 'Back').click();
+  await openTab(hers, 'Interests');
+  await shownText(hers, 'Interest to Bharat').waitFor();
+  await hers.screenshot('interests-unsent');
+
+  await hers.context.setOffline(false);
+  await eventually(async () => (await bharat.inbox()).length > 0);
+  expect(await bharat.inbox()).toMatchObject([{ note: 'Written on the train' }]);
+  await button(hers, 'Not sent – retry').waitFor({ state: 'hidden' });
+});
+
+test('acceptance 6: a 21st interest on the same day is refused with a daily limit message', async () => {
+  const asha = await world.join('Asha', 'female');
+  const others = await Promise.all(
+    Array.from({ length: LIMITS.interestsPerDay }, () => world.join('Rohan', 'male')),
+  );
+  const zubin = await world.join('Zubin', 'male');
+  await asha.sync(...others, zubin);
+  for (const other of others) {
+    await sendInterest(asha, other);
+    await asha.call(api.setMark, {
+      params: { id: asha.profileId, kind: 'not_interested', targetId: other.profileId },
+    });
+  }
+
+  const hers = await stage.signInAs(asha);
+  await openInterestForm(hers, 'Zubin');
+  await shownText(hers, '0 of 20 interests left today').waitFor();
+  await button(hers, 'Send interest').click();
+  await hers.page.getByRole('alert').getByText('The daily limit of 20 interests has been reached').waitFor();
+  await hers.screenshot('interest-daily-limit');
+  expect(await zubin.inbox()).toEqual([]);
+});
