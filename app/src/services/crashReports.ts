@@ -5,12 +5,12 @@ import { settings } from '../config/settings';
 let sentry: Promise<typeof import('@sentry/react-native')> | undefined;
 
 /** Keeps the kind of step and its time; its text and data may hold a number, token or message. */
-export function scrubBreadcrumb({ type, category, level, timestamp }: Breadcrumb): Breadcrumb {
+function scrubBreadcrumb({ type, category, level, timestamp }: Breadcrumb): Breadcrumb {
   return { type, category, level, timestamp };
 }
 
 /** Keeps where the code failed and drops all free text, since no pattern can recognise a message's body. */
-export function scrubEvent(event: ErrorEvent): ErrorEvent {
+function scrubEvent(event: ErrorEvent): ErrorEvent {
   const { type, event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta } = event;
   const values = event.exception?.values?.map((thrown) => ({
     type: thrown.type,
@@ -24,18 +24,17 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
   };
 }
 
+export const scrubbing = {
+  // Native crash events would bypass the two hooks.
+  enableNative: false,
+  beforeSend: scrubEvent,
+  beforeBreadcrumb: scrubBreadcrumb,
+};
+
 export function startCrashReports(): void {
   if (!settings.sentryDsn) return;
   sentry = import('@sentry/react-native');
-  void sentry.then(({ init }) =>
-    init({
-      dsn: settings.sentryDsn,
-      // Native crash events would bypass the scrubbing here.
-      enableNative: false,
-      beforeSend: scrubEvent,
-      beforeBreadcrumb: scrubBreadcrumb,
-    }),
-  );
+  void sentry.then(({ init }) => init({ dsn: settings.sentryDsn, ...scrubbing }));
 }
 
 export function reportCrash(error: unknown): void {

@@ -52,7 +52,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           </Row>
           {broker && (
             <AppText variant="small" tone="teal" numberOfLines={1}>
-              {t('chat.introducedBy', { name: broker.name })}
+              {t('broker.vouchedBy', { name: broker.name })}
             </AppText>
           )}
           {(behalf !== undefined || isNamedButClosed || isMatched) && (

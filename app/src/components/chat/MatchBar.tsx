@@ -70,7 +70,14 @@ export function MatchBar({ conversation }: { conversation: Conversation }): Reac
       </Banner>
     );
   }
-  return <Button {...confirming} icon="heart-outline" label={t('chat.match.say')} />;
+  return (
+    <Row wrap gap="sm" justify="space-between">
+      <AppText variant="small" color="muted">
+        {t('chat.match.prompt')}
+      </AppText>
+      <Button {...confirming} icon="heart-outline" label={t('chat.match.say')} />
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -14,15 +14,21 @@ interface MessageListProps {
   history: PagedRead<Message>;
 }
 
+function Aside({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="small" color="muted" center style={styles.aside}>
+      {text}
+    </AppText>
+  );
+}
+
 /** What stands above the oldest message that has loaded. */
 function ThreadStart({ conversation, history }: MessageListProps): ReactElement | null {
   if (history.isFetchingNextPage || (!history.data && !history.error)) return <LoadingState />;
   if (history.error && (history.hasNextPage || (!history.data && conversation.lastMessage))) {
     const retry = history.data ? history.fetchNextPage : history.refetch;
     return history.error.kind === 'unreachable' ? (
-      <AppText variant="small" color="muted" center>
-        {t('chat.earlierOffline')}
-      </AppText>
+      <Aside text={t('chat.earlierOffline')} />
     ) : (
       <Notice
         tone="error"
@@ -35,7 +41,7 @@ function ThreadStart({ conversation, history }: MessageListProps): ReactElement 
     return <Button variant="quiet" label={t('chat.earlier')} onPress={history.fetchNextPage} />;
   if (conversation.continuesEarlier) return <Notice icon="swap-horizontal" message={t('chat.continues')} />;
   if (conversation.state === 'closed') return null;
-  return <Notice tone="neutral" icon="shield-checkmark-outline" message={t('chat.opening')} />;
+  return <Aside text={t('chat.opening')} />;
 }
 
 export function MessageList({ conversation, history }: MessageListProps): ReactElement {
@@ -79,5 +85,6 @@ export function MessageList({ conversation, history }: MessageListProps): ReactE
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  aside: { paddingHorizontal: space.lg },
   start: { paddingVertical: space.sm },
 });

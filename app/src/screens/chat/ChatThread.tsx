@@ -10,6 +10,7 @@ import { ThreadSafety } from '../../components/chat/ThreadSafety';
 import { AppText, ErrorState, LoadingState, Notice, Screen, Stack, Tappable } from '../../components/common';
 import { sizes } from '../../constants/theme';
 import { useConversation, useReadReceipt } from '../../hooks/useConversations';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -58,6 +59,8 @@ function Thread({
   const theirNewest = history.items.find(({ senderProfileId }) => senderProfileId !== mine.profileId);
   const theirProfileId = other?.profileId ?? theirNewest?.senderProfileId;
   const isActive = state === 'active';
+  // A small phone has no room for the pinned rows and the keyboard at once.
+  const isTyping = useIsKeyboardOpen();
   useReadReceipt(conversation, theirNewest, fetchedAt);
 
   return (
@@ -68,6 +71,7 @@ function Thread({
       leading={<ProfileLink conversation={conversation} />}
       actions={theirProfileId && <ThreadSafety conversation={conversation} profileId={theirProfileId} />}
       pinned={
+        !isTyping &&
         (broker !== null || isActive) && (
           <Stack gap="xs">
             {isActive && <MatchBar conversation={conversation} />}
