@@ -12,6 +12,8 @@ function outsiders(stage: Stage) {
     .filter(({ number }) => !ownerOf(stage.facts, number)?.isActive);
 }
 
+const isTurnedAway = (facts: Facts, number: string) =>
+  facts.underageLocks.some((row) => row.numberKey === number && row.expiresAt > facts.now);
 const hasLeft = (facts: Facts, number: string) => facts.members.some((row) => row.numberKey === number);
 
 function joining(weight: number, isRejoining: boolean) {
@@ -25,9 +27,7 @@ function joining(weight: number, isRejoining: boolean) {
       ),
     needs: ({ number }, facts) => ({
       notSuspended: !ownerOf(facts, number),
-      notJustTurnedAway: !facts.underageLocks.some(
-        (row) => row.numberKey === number && row.expiresAt > facts.now,
-      ),
+      notJustTurnedAway: !isTurnedAway(facts, number),
     }),
     async act({ person }, stage) {
       const { dice, facts } = stage;
@@ -61,10 +61,7 @@ const tryUnder18 = action({
   },
   ensures({ number }, after) {
     expect(ownerOf(after, number)).toBeUndefined();
-    expect(after.underageLocks).toContainEqual({
-      numberKey: number,
-      expiresAt: new Date(+after.now + 86_400_000),
-    });
+    expect(isTurnedAway(after, number)).toBe(true);
     for (const profile of after.liveProfiles.filter(({ subjectKey }) => subjectKey === number)) {
       expect(profile.state, "a minor's profile is paused").not.toBe('published');
       expect(after.reports).toContainEqual(

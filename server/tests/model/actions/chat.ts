@@ -124,9 +124,9 @@ const retractMatch = action({
 export const chatActions = {
   sendMessage,
   readMessages,
-  proposeMatch: confirming(1, false, false),
+  proposeMatch: confirming(2, false, false),
   proposeBrokeredMatch: confirming(3, false, true),
-  completeMatch: confirming(2, true, false),
-  completeBrokeredMatch: confirming(4, true, true),
+  completeMatch: confirming(4, true, false),
+  completeBrokeredMatch: confirming(6, true, true),
   retractMatch,
 };

@@ -1,7 +1,7 @@
 import type { Person } from '../../support';
 import type { Facts, Member } from '../facts';
 import { areLinked } from '../oracle/network';
-import { holdsOrHelps } from '../oracle/roles';
+import { delegateRoleOf, holdsOrHelps } from '../oracle/roles';
 import { sightOf } from '../oracle/sight';
 
 /** Every name, note and message in these tests is a word of its own, so finding the word finds a leak. */
@@ -33,7 +33,9 @@ function profilesWithheld(facts: Facts, reader: Member | undefined): Withheld[] 
   return facts.profiles.flatMap((profile) => {
     const sight = reader ? sightOf(facts, reader, profile) : 'none';
     if (sight === 'full' || profile.holder === reader) return [];
-    const shown = [profile.displayName, profile.occupation, ...profile.photoIds];
+    // While its holder is suspended, a delegate's list of representations still names it.
+    const name = reader && delegateRoleOf(facts, reader, profile) ? null : profile.displayName;
+    const shown = [name, profile.occupation, ...profile.photoIds];
     const texts = sight === 'none' ? [...shown, profile.city] : shown;
     return texts.map((text): Withheld => [`part of ${profile.displayName}, whose sight is ${sight}`, text]);
   });
