@@ -114,7 +114,11 @@ test('a .vcf file adds its contacts under their saved names, and a bad file or p
   await see(page, 'The spreadsheet has shortened numbers');
   await pasteContacts(page, Array.from({ length: 10_001 }, (_, index) => 9_700_000_000 + index).join(', '));
   await see(page, 'That is more than 10,000 mobile numbers');
+  await press(page, 'Back');
+  await see(page, 'Discard the numbers you pasted?');
+  await press(page, 'Cancel');
   await pasteContacts(page, '');
+  await see(page, 'Paste or type at least one mobile number.');
   expect(await contactCount(asha)).toBe(1);
 
   await press(page, /^India/);

@@ -24,7 +24,7 @@ const AuthorisedImage = memo(function AuthorisedImage({
     uri: `${settings.apiUrl}/photos/${photoId}?size=${quality}`,
     headers: { Authorization: `Bearer ${token}` },
   };
-  return <Image source={source} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+  return <Image source={source} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />;
 });
 
 function initialsOf(name: string): string {

@@ -59,7 +59,7 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1 },
-  pinned: { paddingHorizontal: space.lg, paddingTop: space.md },
+  pinned: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingBottom: space.xxxl },
   footer: {
     paddingHorizontal: space.lg,

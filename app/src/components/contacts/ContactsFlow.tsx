@@ -1,7 +1,7 @@
 import { api } from '@matchmaking/contract';
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Linking, type ScrollView } from 'react-native';
 import { useContactsImport } from '../../hooks/useContactsImport';
 import { useContactsSync } from '../../hooks/useContactsSync';
 import { useRead } from '../../hooks/useRead';
@@ -38,13 +38,19 @@ export function ContactsFlow({ frame, finishLabel, onFinish }: ContactsFlowProps
   const { step, failure, start, importEntries, decline } = useContactsSync(hasSynced && !hasAddressBook);
   const form = useContactsImport(importEntries);
 
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    // On a small screen the message is below the fold.
+    if (form.pasteFault) scroll.current?.scrollToEnd();
+  }, [form.pasteFault]);
+
   const hasUnsentText = step.name === 'importing' && form.text.trim() !== '';
   usePreventRemove(hasUnsentText, ({ data }) => {
     void confirmDiscard().then((confirmed) => confirmed && navigation.dispatch(data.action));
   });
 
   const screen = (body: ReactNode, footer?: ReactNode): ReactElement => (
-    <Screen key={step.name} {...frame} footer={footer}>
+    <Screen key={step.name} {...frame} scrollRef={scroll} footer={footer}>
       {body}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { phoneNumber } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
-import { Button, Card, Field, PersonRow, PhoneField, Stack } from '../common';
+import { Button, Field, PhoneField, SettingsGroup, SettingsRow, Stack } from '../common';
 import type { FieldProps } from '../common/Field';
 import { ContactPicker, type ChosenNumber } from './ContactPicker';
 import { spacedNumber } from './spacedNumber';
@@ -30,21 +30,20 @@ export function NumberChooser({ value, onChange, ...field }: NumberChooserProps)
   if (value && value.phone !== read(typed)) {
     return (
       <Field {...field}>
-        <Card>
-          <PersonRow
-            name={value.name || spacedNumber(value.phone)}
+        <SettingsGroup>
+          <SettingsRow
+            title={value.name || spacedNumber(value.phone)}
             caption={value.name ? spacedNumber(value.phone) : undefined}
-            avatarSize={40}
             trailing={
               <Button
-                variant="quiet"
+                variant="secondary"
                 compact
                 label={t('network.chooser.change')}
                 onPress={() => onChange(null)}
               />
             }
           />
-        </Card>
+        </SettingsGroup>
       </Field>
     );
   }

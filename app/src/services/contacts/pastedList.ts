@@ -39,7 +39,7 @@ function phonesInRun(run: string, country: CountryCode): string[] {
 }
 
 function nameIn(text: string): string {
-  const name = text.replace(/^[^\p{L}]+|[\s"'=:<(\-–—*]+$/gu, '');
+  const name = text.replace(/^[^\p{L}]+|[\s"'=:<(\-–—*]{1,12}$/gu, '');
   return LABEL.test(name.replace(/\.$/, '')) ? '' : name;
 }
 
