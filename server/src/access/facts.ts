@@ -1,8 +1,8 @@
 import type { ApproachKind, DelegateRole, MarkKind } from '@matchmaking/contract';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { statement, type Statement } from '../platform/database/statement';
 import type { ProfileRow } from '../profiles/tables';
-import { blockBetween, hasDisabled } from './predicates';
+import { hasDisabled } from './predicates';
 
 /** A profile, its holder, and how the viewer stands with it. It decides nothing: `sight.ts` does. */
 export interface ProfileFacts extends Omit<ProfileRow, 'firstPublishedAt' | 'createdAt' | 'updatedAt'> {
@@ -49,9 +49,29 @@ export interface PairViewpoint extends Viewpoint {
 
 type Values<Params> = Record<keyof Params, SQL | ReturnType<typeof sql.placeholder>>;
 
-const PARTIES = sql`array[h.number_key, p.subject_key]`;
+// Most members have no row at all in most of the tables below. So each is asked once about the viewer's
+// side, where the answer is at hand, before or instead of once for every profile, where it is not.
+
+/** Hides the list's length from the planner, which would otherwise plan anew for each short one. */
+function anyOf(list: SQLWrapper, type: 'uuid' | 'int'): SQL {
+  return sql`any((select ${list}::${sql.raw(type)}[])::${sql.raw(type)}[])`;
+}
+
+/** `answer`, or null without working it out if `rows` has none. */
+function ifAny(rows: SQL, answer: SQL): SQL {
+  return sql`case when exists (select from ${rows}) then ${answer} end`;
+}
+
+/** A block stands between one of the numbers and the profile's holder or subject, whoever made it. */
+function blocksAny(keys: SQL): SQL {
+  return sql`array[h.number_key, p.subject_key] && array(
+    select blocked_key from blocks where blocker_key in (${keys})
+    union all select blocker_key from blocks where blocked_key in (${keys})
+  )`;
+}
 
 function profileColumns({ viewerId, viewerKey }: Values<Viewpoint>): SQL {
+  const delegations = sql`representations where delegate_id = ${viewerId} and state = 'active'`;
   return sql`
     p.id, p.slot, p.holder_id as "holderId", p.subject_key as "subjectKey", p.relation, p.state,
     p.awaits_subject as "awaitsSubject", p.on_hold as "onHold", p.display_name as "displayName", p.gender,
@@ -61,36 +81,39 @@ function profileColumns({ viewerId, viewerKey }: Values<Viewpoint>): SQL {
     p.contactable_degree as "contactableDegree", p.first_published_at is not null as "everPublished",
     h.node as "holderNode", h.number_key as "holderKey", h.name as "holderName",
     h.status = 'active' as "holderActive",
-    (select r.role from representations r
-      where r.profile_id = p.id and r.delegate_id = ${viewerId} and r.state = 'active') as "delegateRole",
-    ${blockBetween(sql`array[${viewerKey}::uuid]`, PARTIES)} as "blocksViewer",
-    ${hasDisabled(viewerId)} as "disabledViewer"`;
+    ${ifAny(delegations, sql`(select role from ${delegations} and profile_id = p.id)`)} as "delegateRole",
+    ${blocksAny(sql`${viewerKey}::uuid`)} as "blocksViewer",
+    ${ifAny(sql`disabled_brokers where broker_id = ${viewerId}`, hasDisabled(viewerId))} is true as "disabledViewer"`;
 }
 
 function pairColumns({ actingId, actingSubjectKey, actingHolderKey, now }: Values<PairViewpoint>): SQL {
   const thisPair = sql`
     least(profile_a, profile_b) = least(p.id, ${actingId}::uuid)
     and greatest(profile_a, profile_b) = greatest(p.id, ${actingId}::uuid)`;
-  const resting = (declined: SQL, decliner: SQL): SQL => sql`exists (
-    select from declines where declined_key = ${declined} and decliner_key = ${decliner} and rest_until > ${now}
-  )`;
   const mySubject = sql`${actingSubjectKey}::uuid`;
+  const myMarks = sql`marks where profile_id = ${actingId}`;
+  const myRequests = sql`broker_requests where profile_id = ${actingId} and state = 'pending'`;
+  const resting = (mine: SQL, theirs: SQL): SQL => sql`p.subject_key = any(array(
+    select ${theirs} from declines where ${mine} = ${mySubject} and rest_until > ${now}
+  ))`;
   return sql`
-    ${blockBetween(sql`array[${mySubject}, ${actingHolderKey}::uuid]`, PARTIES)} as "blocksActing",
-    (select kind from marks where profile_id = ${actingId} and target_id = p.id) as "myMark",
-    exists (
-      select from marks where profile_id = p.id and target_id = ${actingId} and kind = 'family'
-    ) as "markedMeFamily",
+    ${blocksAny(sql`${mySubject}, ${actingHolderKey}::uuid`)} as "blocksActing",
+    ${ifAny(myMarks, sql`(select kind from ${myMarks} and target_id = p.id)`)} as "myMark",
+    p.id = any(array(
+      select profile_id from marks where target_id = ${actingId} and kind = 'family'
+    )) as "markedMeFamily",
     (select json_build_object(
         'id', id, 'kind', kind, 'fromMe', profile_b = p.id, 'carrierId', carrier_id,
         'hidden', case when profile_b = p.id then hidden_from_a else hidden_from_b end)
-      from approaches where state = 'pending' and expires_at > ${now} and ${thisPair}) as pending,
-    (select id from conversations where state = 'active' and ${thisPair}
+      from approaches where ${actingId}::uuid is not null and state = 'pending' and expires_at > ${now} and ${thisPair}) as pending,
+    (select id from conversations where ${actingId}::uuid is not null and state = 'active' and ${thisPair}
       and profile_a is not null and profile_b is not null) as "conversationId",
-    (select json_build_object('id', id, 'brokerId', broker_id) from broker_requests
-      where profile_id = ${actingId} and target_id = p.id and state = 'pending' and expires_at > ${now}) as request,
-    ${resting(mySubject, sql`p.subject_key`)} as "declinedMe",
-    ${resting(sql`p.subject_key`, mySubject)} as "iDeclined"`;
+    ${ifAny(
+      myRequests,
+      sql`(select json_build_object('id', id, 'brokerId', broker_id) from ${myRequests} and target_id = p.id and expires_at > ${now})`,
+    )} as request,
+    ${resting(sql`declined_key`, sql`decliner_key`)} as "declinedMe",
+    ${resting(sql`decliner_key`, sql`declined_key`)} as "iDeclined"`;
 }
 
 function factsBy<Key>(
@@ -101,7 +124,7 @@ function factsBy<Key>(
     (params) => sql`
       select ${profileColumns(params)}, ${pairColumns(params)}
       from profiles p join members h on h.id = p.holder_id
-      where p.${sql.raw(column)} = any(${params.keys}) and p.state <> 'removed'`,
+      where p.${sql.raw(column)} = ${anyOf(params.keys, column === 'id' ? 'uuid' : 'int')} and p.state <> 'removed'`,
   );
 }
 
@@ -119,7 +142,7 @@ export const factsForActing = statement<
     from profiles p
     join members h on h.id = p.holder_id
     join members viewer on viewer.id = ${params.viewerId} and viewer.status = 'active'
-    where p.id = any(${params.ids}) and p.state <> 'removed'`,
+    where p.id = ${anyOf(params.ids, 'uuid')} and p.state <> 'removed'`,
 );
 
 /** A pending or accepted approach between a profile and one whose inbox the viewer may see it in. */
@@ -140,7 +163,7 @@ export const dealingsWith = statement<{ viewerId: string; ids: readonly string[]
         a.answer_${sql.raw(theirs)} = 'accepted' as "hasAccepted",
         a.carrier_id is not distinct from ${viewerId} as "viewerCarries"
       from approaches a join mine on mine.id = a.profile_${sql.raw(mine)}
-      where a.profile_${sql.raw(theirs)} = any(${ids}) and not a.hidden_from_${sql.raw(mine)}
+      where a.profile_${sql.raw(theirs)} = ${anyOf(ids, 'uuid')} and not a.hidden_from_${sql.raw(mine)}
         and (a.state = 'accepted' or (a.state = 'pending' and a.expires_at > ${now}))
         and (mine.whole_inbox or a.carrier_id = ${viewerId})`;
     return sql`
