@@ -52,17 +52,19 @@ function snapshotOf(row: SnapshotRow): Snapshot {
     if (!blockedBy.get(node)?.push(other)) blockedBy.set(node, [other]);
   }
 
+  // The saved nodes are unpacked over the bytes already read, so a snapshot allocates once.
   const bytes = Buffer.from(row.members ?? '', 'base64');
-  const nodes = new Int32Array(bytes.length / 8);
+  const words = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const nodes = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4);
   const members: MemberState[] = [];
   for (let at = 0, used = 0; at < bytes.length;) {
-    const node = bytes.readInt32BE(at);
-    const settings = bytes.readInt32BE(at + 4);
+    const node = words.getInt32(at);
+    const settings = words.getInt32(at + 4);
     // An array is three words of header, two more unless it is empty, then a size and a value for each element.
-    const isEmpty = bytes.readInt32BE(at + 8) === 0;
+    const isEmpty = words.getInt32(at + 8) === 0;
     const from = used;
-    const to = from + (isEmpty ? 0 : bytes.readInt32BE(at + 20));
-    for (at += isEmpty ? 20 : 28; used < to; at += 8) nodes[used++] = bytes.readInt32BE(at + 4);
+    const to = from + (isEmpty ? 0 : words.getInt32(at + 20));
+    for (at += isEmpty ? 20 : 28; used < to; at += 8) nodes[used++] = words.getInt32(at + 4);
     members.push({ node, settings, saved: nodes.subarray(from, to), blocked: blockedBy.get(node) ?? [] });
   }
   return { members, listings: row.listings ?? [] };

@@ -7,3 +7,11 @@ export function grown(array: Int32Array, length: number): Int32Array {
   longer.set(array);
   return longer;
 }
+
+/** `grown` for bytes, which suit what is looked up by node at random: a million of them stay in cache. */
+export function grownBytes(array: Uint8Array, length: number): Uint8Array {
+  if (length <= array.length) return array;
+  const longer = new Uint8Array(length);
+  longer.set(array);
+  return longer;
+}

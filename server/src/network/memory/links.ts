@@ -1,4 +1,4 @@
-import { grown } from './grow';
+import { grown, grownBytes } from './grow';
 import { BLOCKED, CONNECTOR, isLink, mirrored, SAVED, SAVED_BY, TIE_BITS, TIE_SHIFT } from './ties';
 
 /** Each row follows its owner's node and its capacity, which let compaction walk the pool. */
@@ -15,7 +15,7 @@ export class Links {
   pool: Int32Array = new Int32Array(0);
   start: Int32Array = new Int32Array(0);
   linkCount: Int32Array = new Int32Array(0);
-  settings: Int32Array = new Int32Array(0);
+  settings: Uint8Array = new Uint8Array(0);
   #tieCount: Int32Array = new Int32Array(0);
   #used = 0;
 
@@ -28,35 +28,59 @@ export class Links {
     if (node < this.size) return;
     this.start = grown(this.start, node + 1);
     this.linkCount = grown(this.linkCount, node + 1);
-    this.settings = grown(this.settings, node + 1);
+    this.settings = grownBytes(this.settings, this.size);
     this.#tieCount = grown(this.#tieCount, node + 1);
   }
 
   /** What a path through this member counts for. Whole numbers add up alike in any order, on any server. */
-  weight(node: number): number {
-    if (!((this.settings[node] ?? 0) & CONNECTOR)) return 0;
-    return Math.ceil(FULL_WEIGHT / Math.sqrt(this.linkCount[node] ?? 1));
+  weight(node: number, linkCount = this.linkCount[node]!): number {
+    const isShown = (this.settings[node]! & CONNECTOR) / CONNECTOR;
+    return isShown * Math.ceil(FULL_WEIGHT / Math.sqrt(linkCount));
   }
 
-  /** Gives each member of an empty store an empty row with room for their ties. */
-  layOut(tieCounts: Int32Array): void {
-    this.pool = grown(
-      this.pool,
-      tieCounts.reduce((total, count) => total + count + HEADER, 0),
-    );
-    tieCounts.forEach((count, node) => count > 0 && this.#place(node, count));
+  /** A member's links, as ties. */
+  of(node: number): Int32Array {
+    return this.pool.subarray(this.start[node], this.start[node]! + this.linkCount[node]!);
+  }
+
+  /** Makes room, in an empty store, for at most this many ties. Room that is never written costs no memory. */
+  expect(ties: number): void {
+    this.pool = new Int32Array(ties + HEADER * this.size);
+  }
+
+  /** Gives a member who has no row the first `count` of `ties`. */
+  setRow(node: number, ties: Int32Array, count: number): void {
+    if (count === 0) return;
+    this.#place(node, count);
+    const { pool, settings } = this;
+    const start = this.start[node]!;
+    const own = settings[node]!;
+    let linksEnd = start;
+    let dormantStart = start + count;
+    for (let at = 0; at < count; at++) {
+      const tie = ties[at]!;
+      if (isLink(tie, own, settings[tie >> TIE_SHIFT]!)) pool[linksEnd++] = tie;
+      else pool[--dormantStart] = tie;
+    }
+    this.linkCount[node] = linksEnd - start;
+    this.#tieCount[node] = count;
+  }
+
+  /** Gives up most of the room that `expect` made and rows did not take, so that compaction comes sooner. */
+  trim(): void {
+    this.pool = this.pool.subarray(0, this.#used + (this.#used >> 2));
   }
 
   /** Adds a tie that the row does not hold yet and has room for. */
-  addTie(node: number, other: number, bits: number): void {
+  #addTie(node: number, other: number, bits: number): void {
     const { pool, linkCount, settings } = this;
-    const start = this.start[node] ?? 0;
-    const ties = this.#tieCount[node] ?? 0;
+    const start = this.start[node]!;
+    const ties = this.#tieCount[node]!;
     let at = start + ties;
     this.#tieCount[node] = ties + 1;
-    if (isLink(bits, settings[node] ?? 0, settings[other] ?? 0)) {
-      const links = linkCount[node] ?? 0;
-      pool[at] = pool[start + links] ?? 0;
+    if (isLink(bits, settings[node]!, settings[other]!)) {
+      const links = linkCount[node]!;
+      pool[at] = pool[start + links]!;
       at = start + links;
       linkCount[node] = links + 1;
     }
@@ -68,8 +92,8 @@ export class Links {
     this.admit(node);
     const before = new Map<number, number>();
     const after = new Map<number, number>();
-    const start = this.start[node] ?? 0;
-    for (const tie of this.pool.subarray(start, start + (this.#tieCount[node] ?? 0))) {
+    const start = this.start[node]!;
+    for (const tie of this.pool.subarray(start, start + this.#tieCount[node]!)) {
       before.set(tie >> TIE_SHIFT, tie & TIE_BITS);
       after.set(tie >> TIE_SHIFT, tie & SAVED_BY);
     }
@@ -77,42 +101,42 @@ export class Links {
     for (const other of blocked) after.set(other, (after.get(other) ?? 0) | BLOCKED);
     after.delete(node);
 
-    const oldSettings = this.settings[node] ?? 0;
+    const oldSettings = this.settings[node]!;
     this.settings[node] = settings;
     for (const [other, bits] of after) {
       this.admit(other);
-      const theirs = this.settings[other] ?? 0;
+      const theirs = this.settings[other]!;
       const same = bits === before.get(other);
       if (same && isLink(bits, settings, theirs) === isLink(bits, oldSettings, theirs)) continue;
       if (before.has(other)) this.#removeTie(other, node);
       if (bits === 0) continue;
-      this.#reserve(other, (this.#tieCount[other] ?? 0) + 1);
-      this.addTie(other, node, mirrored(bits));
+      this.#reserve(other, this.#tieCount[other]! + 1);
+      this.#addTie(other, node, mirrored(bits));
     }
 
     this.linkCount[node] = this.#tieCount[node] = 0;
     this.#reserve(node, after.size);
-    for (const [other, bits] of after) if (bits !== 0) this.addTie(node, other, bits);
+    for (const [other, bits] of after) if (bits !== 0) this.#addTie(node, other, bits);
   }
 
   #removeTie(node: number, other: number): void {
     const { pool } = this;
-    const start = this.start[node] ?? 0;
-    const links = this.linkCount[node] ?? 0;
-    const ties = this.#tieCount[node] ?? 0;
+    const start = this.start[node]!;
+    const links = this.linkCount[node]!;
+    const ties = this.#tieCount[node]!;
     let at = start + pool.subarray(start, start + ties).findIndex((tie) => tie >> TIE_SHIFT === other);
     if (at < start + links) {
-      pool[at] = pool[start + links - 1] ?? 0;
+      pool[at] = pool[start + links - 1]!;
       at = start + links - 1;
       this.linkCount[node] = links - 1;
     }
-    pool[at] = pool[start + ties - 1] ?? 0;
+    pool[at] = pool[start + ties - 1]!;
     this.#tieCount[node] = ties - 1;
   }
 
   #reserve(node: number, ties: number): void {
-    const start = this.start[node] ?? 0;
-    if (ties <= (start > 0 ? (this.pool[start - 1] ?? 0) : 0)) return;
+    const start = this.start[node]!;
+    if (ties <= (start > 0 ? this.pool[start - 1]! : 0)) return;
     const capacity = ties + SPARE_TIES + (ties >> 3);
     if (this.#used + HEADER + capacity > this.pool.length) {
       this.#compact();
@@ -124,9 +148,9 @@ export class Links {
 
   /** Moves a row to the end of the used part of the pool. */
   #place(node: number, capacity: number): void {
-    const from = this.start[node] ?? 0;
+    const from = this.start[node]!;
     const to = this.#used + HEADER;
-    this.pool.copyWithin(to, from, from + (this.#tieCount[node] ?? 0));
+    if (from > 0) this.pool.copyWithin(to, from, from + this.#tieCount[node]!);
     this.pool[to - 2] = node;
     this.pool[to - 1] = capacity;
     this.start[node] = to;
@@ -138,9 +162,9 @@ export class Links {
     const end = this.#used;
     this.#used = 0;
     for (let at = HEADER; at <= end;) {
-      const node = this.pool[at - 2] ?? 0;
-      const next = at + (this.pool[at - 1] ?? 0) + HEADER;
-      if (this.start[node] === at) this.#place(node, this.#tieCount[node] ?? 0);
+      const node = this.pool[at - 2]!;
+      const next = at + this.pool[at - 1]! + HEADER;
+      if (this.start[node] === at) this.#place(node, this.#tieCount[node]!);
       at = next;
     }
   }

@@ -1,7 +1,8 @@
-import { gender, type Gender } from '@matchmaking/contract';
+import { gender, LIMITS, seeking, type Gender } from '@matchmaking/contract';
 import type { Wish } from '../graph';
 import { birthRangeOf, dayNumber, FACETS, facetKey, type Facet } from '../wish';
 import { grown } from './grow';
+import { clearBit, setBit, wordsFor } from './node-set';
 
 /** A profile that feeds may show. Its facets' texts follow in the order of `FACETS`. */
 export type Listing = [
@@ -22,10 +23,14 @@ const BIRTH_DAY = 4;
 const BIRTH_YEAR = 5;
 const FIRST_FACET = 6;
 const WIDTH = FIRST_FACET + FACETS.length;
+/** In place of a gender's number. */
+const ANYONE = -1;
 
 /** A wish, made ready to test many profiles. */
 export interface Sieve {
   passes(slot: number, degree: number): boolean;
+  /** The set of members who hold a profile of the gender sought that is visible at the 3rd degree. */
+  holders: Int32Array;
   /** Lists that between them hold every slot that passes, if the wish names anything to list by. */
   shortlists: number[][] | undefined;
 }
@@ -34,6 +39,8 @@ export interface Sieve {
 export class Listings {
   #fields: Int32Array = new Int32Array(0);
   #firstOfHolder: Int32Array = new Int32Array(0);
+  /** `Sieve.holders`, for each gender and then for anyone. */
+  #holders: Int32Array[] = seeking.options.map(() => new Int32Array(0));
   /** By term id, the slots that have that term. Id 0 stands for none. */
   readonly #slotsWith: number[][] = [[]];
   readonly #termIds = new Map<string, number>();
@@ -43,16 +50,16 @@ export class Listings {
   lastSlot = 0;
 
   holderOf(slot: number): number {
-    return this.#fields[slot * WIDTH + HOLDER] ?? 0;
+    return this.#fields[slot * WIDTH + HOLDER]!;
   }
 
   /** A holder's profiles form a chain that ends with slot 0. */
   firstOf(holder: number): number {
-    return holder < this.#firstOfHolder.length ? (this.#firstOfHolder[holder] ?? 0) : 0;
+    return holder < this.#firstOfHolder.length ? this.#firstOfHolder[holder]! : 0;
   }
 
   nextAfter(slot: number): number {
-    return this.#fields[slot * WIDTH + NEXT_OF_HOLDER] ?? 0;
+    return this.#fields[slot * WIDTH + NEXT_OF_HOLDER]!;
   }
 
   clearHolder(holder: number): void {
@@ -62,7 +69,7 @@ export class Listings {
   put(listing: Listing): void {
     const [slot, holder, profileGender, visibleDegree, birthDate] = listing;
     const fields = (this.#fields = grown(this.#fields, (slot + 1) * WIDTH));
-    this.#firstOfHolder = grown(this.#firstOfHolder, holder + 1);
+    this.#admit(holder + 1);
     this.lastSlot = Math.max(this.lastSlot, slot);
     if (this.holderOf(slot) !== 0) this.#unlist(slot);
 
@@ -74,6 +81,7 @@ export class Listings {
     fields[at + GENDER] = gender.options.indexOf(profileGender);
     fields[at + VISIBLE_DEGREE] = visibleDegree;
     fields[at + BIRTH_DAY] = birthDay;
+    this.#noteHolder(holder);
     this.#setTerm(slot, BIRTH_YEAR, this.#idIn(this.#idsByYear, yearOf(birthDay)));
     FACETS.forEach((facet, place) => {
       this.#setTerm(
@@ -84,9 +92,10 @@ export class Listings {
     });
   }
 
-  sieve(wish: Wish): Sieve {
+  sieve(wish: Wish, nodeCount: number): Sieve {
+    this.#admit(nodeCount);
     const fields = this.#fields;
-    const sought = wish.seeking === 'anyone' ? -1 : gender.options.indexOf(wish.seeking);
+    const sought = wish.seeking === 'anyone' ? ANYONE : gender.options.indexOf(wish.seeking);
     const { earliest, latest } = birthRangeOf(wish);
     const terms = FACETS.flatMap((facet, place) => {
       const key = facetKey(facet, wish[facet] ?? '');
@@ -106,14 +115,14 @@ export class Listings {
 
     const passes = (slot: number, degree: number): boolean => {
       const at = slot * WIDTH;
-      if ((fields[at + VISIBLE_DEGREE] ?? 0) < degree) return false;
-      if (sought >= 0 && fields[at + GENDER] !== sought) return false;
-      const birthDay = fields[at + BIRTH_DAY] ?? 0;
+      if (fields[at + VISIBLE_DEGREE]! < degree) return false;
+      if (sought !== ANYONE && fields[at + GENDER] !== sought) return false;
+      const birthDay = fields[at + BIRTH_DAY]!;
       if (birthDay < earliest || birthDay > latest) return false;
       for (const { field, id } of terms) if (fields[at + field] !== id) return false;
       return true;
     };
-    return { passes, shortlists };
+    return { passes, shortlists, holders: this.#holders.at(sought)! };
   }
 
   /** An unlisted slot stays in the lists of its terms, where its visibility of 0 fails every sieve. */
@@ -126,10 +135,26 @@ export class Listings {
       this.#fields[before * WIDTH + NEXT_OF_HOLDER] = this.nextAfter(slot);
     }
     this.#fields[slot * WIDTH + HOLDER] = this.#fields[slot * WIDTH + VISIBLE_DEGREE] = 0;
+    this.#noteHolder(holder);
+  }
+
+  #admit(nodeCount: number): void {
+    if (nodeCount <= this.#firstOfHolder.length) return;
+    this.#firstOfHolder = grown(this.#firstOfHolder, nodeCount);
+    this.#holders = this.#holders.map((set) => grown(set, wordsFor(this.#firstOfHolder.length)));
+  }
+
+  #noteHolder(holder: number): void {
+    for (const set of this.#holders) clearBit(set, holder);
+    for (let slot = this.firstOf(holder); slot !== 0; slot = this.nextAfter(slot)) {
+      if (this.#fields[slot * WIDTH + VISIBLE_DEGREE] !== LIMITS.maxDegree) continue;
+      setBit(this.#holders[this.#fields[slot * WIDTH + GENDER]!]!, holder);
+      setBit(this.#holders.at(ANYONE)!, holder);
+    }
   }
 
   #setTerm(slot: number, field: number, id: number): void {
-    const oldId = this.#fields[slot * WIDTH + field] ?? 0;
+    const oldId = this.#fields[slot * WIDTH + field]!;
     if (oldId === id) return;
     const oldList = this.#slotsWith[oldId];
     if (oldId !== 0) oldList?.splice(oldList.indexOf(slot), 1);

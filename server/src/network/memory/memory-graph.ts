@@ -63,16 +63,16 @@ export class MemoryGraph implements Graph {
     return {
       first: rings.secondStart - rings.firstStart,
       second: rings.widen() - rings.secondStart,
-      third: this.#thirdRing.count(),
+      third: rings.countThird(),
     };
   }
 
   propose({ viewer, wish, alsoSeenBy, except, after, count }: ProposalQuery): Proposal[] {
     const listings = this.#listings;
-    this.#links.admit(alsoSeenBy ?? viewer);
+    this.#links.admit(Math.max(viewer, alsoSeenBy ?? 0));
     const rings = this.#rings.around(viewer);
     const other = alsoSeenBy === undefined ? undefined : this.#otherRings.around(alsoSeenBy);
-    const sieve = listings.sieve(wish);
+    const sieve = listings.sieve(wish, this.#links.size);
     const wanted = (slot: number, degree: Degree): boolean =>
       sieve.passes(slot, degree) &&
       !except?.has(slot) &&
@@ -96,7 +96,7 @@ function offerRing(rings: Rings, podium: Podium): void {
   const { nodeAt, strength, firstStart, secondStart } = rings;
   const [from, to] = podium.degree === 1 ? [firstStart, secondStart] : [secondStart, end];
   for (let place = from; place < to; place++) {
-    const score = strength[place] ?? 0;
-    if (score >= podium.floor && score <= podium.ceiling) podium.offerHolder(nodeAt[place] ?? 0, score);
+    const score = strength[place]!;
+    if (score >= podium.floor && score <= podium.ceiling) podium.offerHolder(nodeAt[place]!, score);
   }
 }

@@ -1,21 +1,25 @@
 import type { Degree } from '@matchmaking/contract';
 import { grown } from './grow';
 import type { Links } from './links';
+import { bitOf, setBit, wordsFor } from './node-set';
 import { TIE_SHIFT } from './ties';
 
-const VIEWER_PLACE = 1;
+/** With this many links to follow for each member there is, asking every member is quicker. */
+const DENSE = 3;
 
 /**
- * The members within two steps of one viewer. Each has a place: the viewer's is 1, the first ring
+ * The members within two steps of one viewer. Each has a place: the viewer's is 0, the first ring
  * follows, then the second. The third ring is never stored: a member is in it if they link to the second.
  */
 export class Rings {
-  /** By node; 0 for anyone further away. */
+  /** Those who have a place. */
+  near: Int32Array = new Int32Array(0);
+  /** By node, and meaningful only for those in `near`. */
   placeOf: Int32Array = new Int32Array(0);
   nodeAt: Int32Array = new Int32Array(0);
   /** By place: the summed weight of the viewer's links who link to that member too. */
   strength: Int32Array = new Int32Array(0);
-  readonly firstStart = VIEWER_PLACE + 1;
+  readonly firstStart = 1;
   secondStart = 0;
   #end = 0;
   #hasSecond = false;
@@ -32,21 +36,21 @@ export class Rings {
   }
 
   around(viewer: number): this {
-    if (viewer === this.#viewer) return this;
     const { links } = this;
     links.admit(viewer);
-    for (let place = VIEWER_PLACE; place < this.#end; place++) this.placeOf[this.nodeAt[place] ?? 0] = 0;
+    if (viewer === this.#viewer && this.placeOf.length >= links.size) return this;
+    const near = (this.near = grown(this.near, wordsFor(links.size)).fill(0));
     const placeOf = (this.placeOf = grown(this.placeOf, links.size));
-    const nodeAt = (this.nodeAt = grown(this.nodeAt, links.size + 1));
+    const nodeAt = (this.nodeAt = grown(this.nodeAt, links.size));
 
-    let end = VIEWER_PLACE;
-    placeOf[viewer] = end;
-    nodeAt[end++] = viewer;
-    for (let at = links.start[viewer] ?? 0, stop = at + (links.linkCount[viewer] ?? 0); at < stop; at++) {
-      const node = (links.pool[at] ?? 0) >> TIE_SHIFT;
+    let end = 0;
+    const place = (node: number): void => {
+      setBit(near, node);
       placeOf[node] = end;
       nodeAt[end++] = node;
-    }
+    };
+    place(viewer);
+    for (const tie of links.of(viewer)) place(tie >> TIE_SHIFT);
     this.#viewer = viewer;
     this.#hasSecond = false;
     this.#end = this.secondStart = end;
@@ -56,32 +60,31 @@ export class Rings {
   /** Finds the second ring, and the strengths of both. Returns the place after its last. */
   widen(): number {
     if (this.#hasSecond) return this.#end;
-    const { links, placeOf, nodeAt, firstStart, secondStart } = this;
+    const { links, near, placeOf, nodeAt, firstStart, secondStart } = this;
     const { pool, start, linkCount } = links;
-    let stepCount = 0;
-    for (let place = firstStart; place < secondStart; place++)
-      stepCount += linkCount[nodeAt[place] ?? 0] ?? 0;
-    const steps = (this.#steps = grown(this.#steps, 2 * stepCount + 2));
+    const steps = (this.#steps = grown(this.#steps, 2 * this.#linksFrom(firstStart, secondStart) + 2));
     const strength = (this.strength = grown(this.strength, nodeAt.length)).fill(0, 0, secondStart);
     const lastStep = (this.#lastStep = grown(this.#lastStep, nodeAt.length)).fill(0, 0, secondStart);
 
     let end = secondStart;
     let step = 2;
     for (let via = firstStart; via < secondStart; via++) {
-      const connector = nodeAt[via] ?? 0;
+      const connector = nodeAt[via]!;
       const weight = links.weight(connector);
-      for (let at = start[connector] ?? 0, stop = at + (linkCount[connector] ?? 0); at < stop; at++) {
-        const node = (pool[at] ?? 0) >> TIE_SHIFT;
-        let place = placeOf[node] ?? 0;
-        if (place === 0) {
-          placeOf[node] = place = end++;
+      for (let at = start[connector]!, stop = at + linkCount[connector]!; at < stop; at++) {
+        const node = pool[at]! >> TIE_SHIFT;
+        let place = end;
+        if (bitOf(near, node)) place = placeOf[node]!;
+        else {
+          setBit(near, node);
+          placeOf[node] = end++;
           nodeAt[place] = node;
           strength[place] = lastStep[place] = 0;
         }
         if (weight === 0) continue;
-        strength[place] = (strength[place] ?? 0) + weight;
+        strength[place]! += weight;
         steps[step] = connector;
-        steps[step + 1] = lastStep[place] ?? 0;
+        steps[step + 1] = lastStep[place]!;
         lastStep[place] = step;
         step += 2;
       }
@@ -92,42 +95,62 @@ export class Rings {
 
   degreeOf(node: number): Degree | null {
     if (node >= this.links.size || node === this.#viewer) return null;
-    const place = this.placeOf[node] ?? 0;
-    if (place > 0) return place < this.secondStart ? 1 : 2;
-    if (!this.#hasSecond && this.touches(node)) return 2;
+    if (bitOf(this.near, node)) return this.placeOf[node]! < this.secondStart ? 1 : 2;
+    if (!this.#hasSecond && this.#linksToNear(node)) return 2;
     this.widen();
-    return this.touches(node) ? 3 : null;
-  }
-
-  /** Whether a member links to anyone who has a place. */
-  touches(node: number): boolean {
-    const { placeOf, links } = this;
-    const { pool } = links;
-    for (let at = links.start[node] ?? 0, stop = at + (links.linkCount[node] ?? 0); at < stop; at++) {
-      if (placeOf[(pool[at] ?? 0) >> TIE_SHIFT] !== 0) return true;
-    }
-    return false;
+    return this.#linksToNear(node) ? 3 : null;
   }
 
   connectorsTo(target: number): number[] {
     const degree = this.degreeOf(target);
     if (degree === null || degree === 1) return [];
     this.widen();
-    const { links, placeOf } = this;
+    const { links } = this;
     const found = new Set<number>();
     const gather = (node: number): void => {
-      const place = placeOf[node] ?? 0;
-      if (place === 0) return;
-      for (let step = this.#lastStep[place] ?? 0; step > 0; step = this.#steps[step + 1] ?? 0) {
-        found.add(this.#steps[step] ?? 0);
+      if (!bitOf(this.near, node)) return;
+      for (let step = this.#lastStep[this.placeOf[node]!]!; step > 0; step = this.#steps[step + 1]!) {
+        found.add(this.#steps[step]!);
       }
     };
     if (degree === 2) gather(target);
-    else {
-      for (let at = links.start[target] ?? 0, stop = at + (links.linkCount[target] ?? 0); at < stop; at++) {
-        gather((links.pool[at] ?? 0) >> TIE_SHIFT);
+    else for (const tie of links.of(target)) gather(tie >> TIE_SHIFT);
+    return [...found].sort((a, b) => links.linkCount[a]! - links.linkCount[b]! || a - b);
+  }
+
+  countThird(): number {
+    const end = this.widen();
+    const { near, nodeAt, secondStart } = this;
+    const { pool, start, linkCount, size } = this.links;
+    let count = 0;
+    if (this.#linksFrom(secondStart, end) > DENSE * size) {
+      for (let node = 0; node < size; node++) if (!bitOf(near, node) && this.#linksToNear(node)) count++;
+      return count;
+    }
+    const seen = near.slice();
+    for (let place = secondStart; place < end; place++) {
+      const via = nodeAt[place]!;
+      for (let at = start[via]!, stop = at + linkCount[via]!; at < stop; at++) {
+        const node = pool[at]! >> TIE_SHIFT;
+        count += 1 - bitOf(seen, node);
+        setBit(seen, node);
       }
     }
-    return [...found].sort((a, b) => (links.linkCount[a] ?? 0) - (links.linkCount[b] ?? 0) || a - b);
+    return count;
+  }
+
+  #linksFrom(firstPlace: number, endPlace: number): number {
+    let count = 0;
+    for (let place = firstPlace; place < endPlace; place++)
+      count += this.links.linkCount[this.nodeAt[place]!]!;
+    return count;
+  }
+
+  #linksToNear(node: number): boolean {
+    const { pool, start, linkCount } = this.links;
+    for (let at = start[node]!, stop = at + linkCount[node]!; at < stop; at++) {
+      if (bitOf(this.near, pool[at]! >> TIE_SHIFT)) return true;
+    }
+    return false;
   }
 }

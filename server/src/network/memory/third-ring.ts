@@ -1,26 +1,29 @@
 import { grown } from './grow';
 import { slotsIn, type Sieve } from './listings';
+import { bitOf } from './node-set';
 import type { Podium } from './podium';
 import type { Rings } from './rings';
 import { TIE_SHIFT } from './ties';
 
 /** How many links may be followed to rank one viewer's third ring. Only hubs reach it. */
-export const RANKING_BUDGET = 1_500_000;
+export const RANKING_BUDGET = 1_000_000;
 const TOP_SHARE = 0xffff;
-/** What testing a listed profile, and following a link backwards, cost beside following one forwards. */
-const SIEVE_COST = 3;
-const BACKWARD_COST = 2;
+/** What testing a listed profile, and fetching its holder's links, cost beside following one link. */
+const SIEVE_COST = 8;
+const ROW_COST = 60;
 
 /**
  * Ranks the members three steps from a viewer. Each member of the second ring passes a share to their
  * links: their own strength times their weight. Past the budget, the smallest shares count as 0.
  */
 export class ThirdRing {
-  /** By place in the rings. */
+  // By place in the rings.
   #shares: Int32Array = new Int32Array(0);
-  /** By node, and all 0 between calls. */
+  #linkCounts: Int32Array = new Int32Array(0);
+  /** By node, and all 0 between calls. Each is doubled, with the low bit for "reached". */
   #scores: Int32Array = new Int32Array(0);
   #reached: Int32Array = new Int32Array(0);
+  #row: Int32Array = new Int32Array(0);
 
   constructor(
     readonly rings: Rings,
@@ -29,72 +32,53 @@ export class ThirdRing {
 
   rank(podium: Podium, sieve: Sieve): void {
     const { scoring, idle } = this.#shareOut();
-    const few = this.#fewCandidates(podium, sieve, scoring + Math.min(idle, this.budget));
+    const few = this.#fewCandidates(podium, sieve, scoring + Math.min(idle, this.budget) / 4);
     if (few) {
       for (const slot of few) this.#offerByLinks(podium, slot, false);
       return;
     }
 
-    if (podium.ceiling > 0) this.#offerReached(podium, this.#spread(false), false);
+    if (podium.ceiling > 0) this.#offerReached(podium, this.#spread(sieve, false), podium.ceiling);
     if (podium.isFull || idle === 0) return;
-    if (idle <= this.budget) return this.#offerReached(podium, this.#spread(true), true);
+    if (idle <= this.budget) return this.#offerReached(podium, this.#spread(sieve, true), 0);
     // A hub reaches so many that the next few are found sooner by trying profiles in order.
     for (let slot = podium.lastUnscoredSlot; slot > 0 && !podium.isFull; slot--) {
       if (sieve.passes(slot, 3)) this.#offerByLinks(podium, slot, true);
     }
   }
 
-  count(): number {
-    const { rings } = this;
-    const { scoring, idle } = this.#shareOut();
-    let count = 0;
-    if (scoring + idle > rings.links.size * 4) {
-      for (let node = 0; node < rings.links.size; node++) {
-        if (rings.placeOf[node] === 0 && rings.touches(node)) count++;
-      }
-      return count;
-    }
-    const reachedCount = this.#spread(true);
-    for (const node of this.#reached.subarray(0, reachedCount)) {
-      this.#scores[node] = 0;
-      if (rings.placeOf[node] === 0) count++;
-    }
-    return count;
-  }
-
   /** Sets the shares. Returns how many links leave the members who have one, and those who have none. */
   #shareOut(): { scoring: number; idle: number } {
-    const { rings } = this;
-    const end = rings.widen();
-    const { links, nodeAt, strength, secondStart } = rings;
+    const end = this.rings.widen();
+    const { links, nodeAt, strength, secondStart } = this.rings;
     const { linkCount } = links;
     const shares = (this.#shares = grown(this.#shares, end));
+    const linkCounts = (this.#linkCounts = grown(this.#linkCounts, end));
+    // On its own, this loop's trips to memory overlap.
+    for (let place = secondStart; place < end; place++) linkCounts[place] = linkCount[nodeAt[place]!]!;
     let scoring = 0;
-    let idle = 0;
+    let all = 0;
     for (let place = secondStart; place < end; place++) {
-      const node = nodeAt[place] ?? 0;
-      const share = (shares[place] = (strength[place] ?? 0) * links.weight(node));
-      if (share > 0) scoring += linkCount[node] ?? 0;
-      else idle += linkCount[node] ?? 0;
+      const share = (shares[place] = strength[place]! * links.weight(nodeAt[place]!, linkCounts[place]));
+      scoring += linkCounts[place]! & (-share >> 31);
+      all += linkCounts[place]!;
     }
-    if (scoring <= this.budget) return { scoring, idle };
+    if (scoring > this.budget) scoring = this.#dropSmallestShares(secondStart, end, scoring);
+    return { scoring, idle: all - scoring };
+  }
 
-    // Cutting at a share, rather than at a place, gives the same result whatever order the rows are in.
+  /** Cuts at a share rather than at a place, which gives the same result whatever order the rows are in. */
+  #dropSmallestShares(from: number, to: number, scoring: number): number {
+    const shares = this.#shares;
     const linksByShare = new Int32Array(TOP_SHARE + 1);
-    for (let place = secondStart; place < end; place++) {
-      const share = Math.min(shares[place] ?? 0, TOP_SHARE);
-      linksByShare[share] = (linksByShare[share] ?? 0) + (linkCount[nodeAt[place] ?? 0] ?? 0);
+    for (let place = from; place < to; place++) {
+      linksByShare[Math.min(shares[place]!, TOP_SHARE)]! += this.#linkCounts[place]!;
     }
     let cut = 0;
-    while (scoring > this.budget) {
-      const dropped = linksByShare[++cut] ?? 0;
-      scoring -= dropped;
-      idle += dropped;
-    }
-    for (let place = secondStart; place < end; place++) {
-      if (Math.min(shares[place] ?? 0, TOP_SHARE) <= cut) shares[place] = 0;
-    }
-    return { scoring, idle };
+    while (scoring > this.budget) scoring -= linksByShare[++cut]!;
+    for (let place = from; place < to; place++)
+      if (Math.min(shares[place]!, TOP_SHARE) <= cut) shares[place] = 0;
+    return scoring;
   }
 
   /** The slots that pass a narrow filter, if trying their links costs less than spreading would. */
@@ -110,7 +94,7 @@ export class ThirdRing {
     for (const list of shortlists) {
       for (const slot of list) {
         if (!passes(slot, 3)) continue;
-        cost += (linkCount[listings.holderOf(slot)] ?? 0) * BACKWARD_COST;
+        cost += linkCount[listings.holderOf(slot)]! + ROW_COST;
         if (cost > spreadCost) return undefined;
         few.push(slot);
       }
@@ -119,39 +103,41 @@ export class ThirdRing {
   }
 
   #offerByLinks(podium: Podium, slot: number, onlyUnscored: boolean): void {
-    const { placeOf, links } = this.rings;
-    const { pool } = links;
-    const shares = this.#shares;
+    const { near, placeOf, links } = this.rings;
+    const { pool, start, linkCount } = links;
     const holder = podium.listings.holderOf(slot);
-    if (placeOf[holder] !== 0) return;
-    let score = 0;
-    let reached = false;
-    for (let at = links.start[holder] ?? 0, stop = at + (links.linkCount[holder] ?? 0); at < stop; at++) {
-      const place = placeOf[(pool[at] ?? 0) >> TIE_SHIFT] ?? 0;
-      if (place === 0) continue;
-      reached = true;
-      score += shares[place] ?? 0;
+    if (bitOf(near, holder)) return;
+    let score = -1;
+    for (let at = start[holder]!, stop = at + linkCount[holder]!; at < stop; at++) {
+      const node = pool[at]! >> TIE_SHIFT;
+      if (bitOf(near, node)) score = Math.max(score, 0) + this.#shares[placeOf[node]!]!;
     }
-    if (reached && !(onlyUnscored && score > 0)) podium.offer(slot, score);
+    if (onlyUnscored ? score === 0 : score >= 0) podium.offer(slot, score);
   }
 
-  /** Adds each share to the links' scores, which are kept doubled, with the low bit for "reached". */
-  #spread(withIdle: boolean): number {
+  /** Adds each share to the scores of those links who hold what is sought. Returns how many it reached. */
+  #spread({ holders }: Sieve, withIdle: boolean): number {
     const { rings } = this;
     const { nodeAt, links } = rings;
-    const { pool, start, linkCount } = links;
-    const shares = this.#shares;
+    const { pool, start } = links;
+    const [shares, linkCounts] = [this.#shares, this.#linkCounts];
     const scores = (this.#scores = grown(this.#scores, links.size));
     const reached = (this.#reached = grown(this.#reached, links.size + 1));
+    const row = (this.#row = grown(this.#row, links.size + 1));
     let count = 0;
     for (let place = rings.secondStart, end = rings.widen(); place < end; place++) {
-      const doubled = (shares[place] ?? 0) << 1;
+      const doubled = shares[place]! << 1;
       if (doubled === 0 && !withIdle) continue;
-      const via = nodeAt[place] ?? 0;
-      for (let at = start[via] ?? 0, stop = at + (linkCount[via] ?? 0); at < stop; at++) {
-        // No branch here: whether a member is new is too random to predict.
-        const node = (pool[at] ?? 0) >> TIE_SHIFT;
-        const score = scores[node] ?? 0;
+      // Neither loop branches on a member: who is sought, and who is new, are too random to predict.
+      let sought = 0;
+      for (let at = start[nodeAt[place]!]!, stop = at + linkCounts[place]!; at < stop; at++) {
+        const node = pool[at]! >> TIE_SHIFT;
+        row[sought] = node;
+        sought += bitOf(holders, node);
+      }
+      for (let at = 0; at < sought; at++) {
+        const node = row[at]!;
+        const score = scores[node]!;
         reached[count] = node;
         count += ~score & 1;
         scores[node] = (score + doubled) | 1;
@@ -160,16 +146,14 @@ export class ThirdRing {
     return count;
   }
 
-  #offerReached(podium: Podium, count: number, onlyUnscored: boolean): void {
-    const { placeOf } = this.rings;
-    const scores = this.#scores;
-    const reached = this.#reached;
-    const ceiling = onlyUnscored ? 0 : podium.ceiling;
+  #offerReached(podium: Podium, count: number, ceiling: number): void {
+    const { near } = this.rings;
+    const [scores, reached] = [this.#scores, this.#reached];
     for (let at = 0; at < count; at++) {
-      const node = reached[at] ?? 0;
-      const score = (scores[node] ?? 0) >>> 1;
+      const node = reached[at]!;
+      const score = scores[node]! >>> 1;
       scores[node] = 0;
-      if (score >= podium.floor && score <= ceiling && placeOf[node] === 0) podium.offerHolder(node, score);
+      if (score >= podium.floor && score <= ceiling && !bitOf(near, node)) podium.offerHolder(node, score);
     }
   }
 }

@@ -15,9 +15,18 @@ export function mirrored(bits: number): number {
   return (bits & BLOCKED) | ((bits & SAVED) << 1) | ((bits & SAVED_BY) >> 1);
 }
 
-/** Whether a tie is a link: one saved the other, and no block, status or setting stands in the way. */
-export function isLink(bits: number, ownSettings: number, otherSettings: number): boolean {
+function makesLink(bits: number, ownSettings: number, otherSettings: number): boolean {
   if (bits & BLOCKED || !(bits & (SAVED | SAVED_BY)) || !(ownSettings & otherSettings & ACTIVE)) return false;
   if (ownSettings & ONLY_SAVED && !(bits & SAVED)) return false;
   return !(otherSettings & ONLY_SAVED) || (bits & SAVED_BY) !== 0;
+}
+
+// Looked up rather than worked out, since loading asks fifty million times.
+const LINKS = Uint8Array.from({ length: 512 }, (_, key) =>
+  Number(makesLink(key & 7, (key >> 3) & 7, key >> 6)),
+);
+
+/** Whether a tie is a link: one saved the other, and no block, status or setting stands in the way. */
+export function isLink(tie: number, ownSettings: number, otherSettings: number): boolean {
+  return LINKS[(tie & TIE_BITS) | (ownSettings << 3) | (otherSettings << 6)] === 1;
 }
