@@ -19,6 +19,6 @@ export const marks = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.profileId, table.targetId] }),
-    index().on(table.targetId, table.kind),
+    index().on(table.targetId, table.profileId, table.kind),
   ],
 );
