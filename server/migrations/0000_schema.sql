@@ -446,7 +446,7 @@ CREATE UNIQUE INDEX "messages_conversation_id_seq_index" ON "messages" USING btr
 CREATE UNIQUE INDEX "messages_sender_id_conversation_id_client_id_index" ON "messages" USING btree ("sender_id","conversation_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_sent_at_index" ON "messages" USING btree ("sender_id","sent_at");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("conversation_id","seq") WHERE read_at is null;--> statement-breakpoint
-CREATE INDEX "marks_target_id_kind_index" ON "marks" USING btree ("target_id","kind");--> statement-breakpoint
+CREATE INDEX "marks_target_id_profile_id_kind_index" ON "marks" USING btree ("target_id","profile_id","kind");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_number_key_index" ON "members" USING btree ("number_key") WHERE status <> 'deleted';--> statement-breakpoint
 CREATE INDEX "members_referred_by_index" ON "members" USING btree ("referred_by") WHERE referred_by is not null;--> statement-breakpoint
 CREATE INDEX "members_deleted_at_index" ON "members" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
