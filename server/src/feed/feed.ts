@@ -11,7 +11,7 @@ export async function feedPage(
   query: FeedQuery,
 ): Promise<Page<FeedCard>> {
   const { member } = work;
-  const acting = await actFor(work, profileId, 'browse');
+  const [acting, graph] = await Promise.all([actFor(work, profileId, 'browse'), work.network()]);
   const wish = wishOf(work, acting, query);
   if (!member.hasSynced) return { items: [], nextCursor: null };
 
@@ -22,7 +22,6 @@ export async function feedPage(
     alsoSeenBy: acting.holderId === member.id ? undefined : acting.holderNode,
     belongs: (profile) => belongsInFeed(work, profile),
   });
-  const graph = await work.network();
   const cards = items.flatMap((profile): FeedCard[] => {
     const { degree, holderNode } = profile;
     if (degree === null) return [];

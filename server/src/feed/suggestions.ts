@@ -60,6 +60,9 @@ export async function suggestionsFor(
   query: SuggestionQuery,
 ): Promise<Page<Suggestion>> {
   const client = await actFor(work, clientId, 'introduce');
+  // The policy would refuse each profile in turn, to the end of the network.
+  if (client.state !== 'published' || client.disabledViewer) return { items: [], nextCursor: null };
+
   const belongs = (other: Sighting): boolean =>
     other.admitsViewer && other.subjectKey !== work.member.numberKey && suits(work, client, other);
   const page = await (query.source === 'clients'

@@ -75,6 +75,14 @@ describe('suggestions', () => {
     expect(await suggested(broker, meera, { source: 'clients', city: 'Mumbai' })).toEqual(['Ravi']);
   });
 
+  it('are none while the client is paused', async () => {
+    const [broker, asha] = await brokerWithClient();
+    await broker.sync(await world.join('Ravi', 'male'));
+    expect(await suggested(broker, asha.profileId)).toEqual(['Ravi']);
+    await asha.call(api.updateProfile, { params: { id: asha.profileId }, body: { state: 'paused' } });
+    expect(await suggested(broker, asha.profileId)).toEqual([]);
+  });
+
   it('are for brokers alone', async () => {
     const [, asha] = await brokerWithClient();
     expect((await asha.attempt(api.suggestions, { params: { id: asha.profileId } })).status).toBe(403);

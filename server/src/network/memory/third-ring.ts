@@ -60,7 +60,7 @@ export class ThirdRing {
     let all = 0;
     for (let place = secondStart; place < end; place++) {
       const share = (shares[place] = strength[place]! * links.weight(nodeAt[place]!, linkCounts[place]));
-      scoring += linkCounts[place]! & (-share >> 31);
+      scoring += linkCounts[place]! & ((0 - share) >> 31);
       all += linkCounts[place]!;
     }
     if (scoring > this.budget) scoring = this.#dropSmallestShares(secondStart, end, scoring);
