@@ -161,6 +161,32 @@ test("a mother creates her son's profile, but not for a son under 18", async () 
   expect(await son.list(api.claims)).toMatchObject([{ displayName: 'Karthik Rao' }]);
 });
 
+test('in broker mode, a profile can be created as its broker, though not for her own number', async () => {
+  const deepa = await world.join('Deepa Kamath');
+  await deepa.call(api.updateMe, { body: { brokerMode: true } });
+  const visit = await stage.signInAs(deepa, SMALL_PHONE);
+  const { page } = visit;
+  await button(page, 'Create a profile').click();
+  await radio(page, 'A friend').click();
+  await field(page, 'Their mobile number').fill(deepa.phone);
+  await page.getByRole('checkbox', { name: /^They have agreed/ }).click();
+  await radio(page, /^Broker/).click();
+  await field(page, 'Name shown').fill('ಕಾವ್ಯ ಭಟ್');
+  await radio(page, 'Woman').click();
+  await page.getByLabel('Birth date').fill('1999-08-21');
+  await button(page, 'Save draft').click();
+  await shown(page, /^That is your own number/).waitFor();
+  await visit.screenshot('editor-own-number');
+  await field(page, 'Their mobile number').fill(world.person().phone);
+  await button(page, 'Save draft').click();
+  await shown(page, 'Acting for ಕಾವ್ಯ ಭಟ್').waitFor();
+  expect(await onlyProfileOf(deepa)).toMatchObject({
+    relation: 'friend',
+    actsAsBroker: true,
+    state: 'draft',
+  });
+});
+
 test('a helper edits without the birth date, and leaves alone what the holder changed meanwhile', async () => {
   const asha = await world.join('Asha Rao', 'female');
   const brother = await world.join('Nikhil Rao');

@@ -2,7 +2,6 @@ import { api, type Gender } from '@matchmaking/contract';
 import type { Page } from 'playwright-core';
 import { drawPortrait } from '../../server/src/demo/portraits/portrait';
 import type { World } from '../../server/tests/support';
-import type { ProfileForm } from '../../server/tests/support/person';
 
 export const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
@@ -10,7 +9,13 @@ export const portrait = (name: string, gender: Gender, take = 0) =>
   drawPortrait({ name, gender, religion: 'Hindu' }, take);
 
 /** A member whose published profile has photos. */
-export async function pictured(world: World, name: string, gender: Gender, fields?: ProfileForm, photos = 1) {
+export async function pictured(
+  world: World,
+  name: string,
+  gender: Gender,
+  fields?: Parameters<World['join']>[2],
+  photos = 1,
+) {
   const person = await world.join(name, gender, fields);
   for (let take = 0; take < photos; take++) {
     await person.call(api.addPhoto, {
