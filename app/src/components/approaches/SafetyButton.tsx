@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { IconButton } from '../common';
 import type { SafetySubject } from '../safety/ReportForm';
@@ -21,12 +23,17 @@ export function useSharedSafetySheet(): [open: OpenSafety, sheet: ReactElement |
 
 export function SafetyButton({ onOpen, ...subject }: SafetySubject & { onOpen: OpenSafety }): ReactElement {
   return (
-    <IconButton
-      plain
-      tone="neutral"
-      icon="ellipsis-vertical"
-      label={t('approaches.safety', { name: subject.name })}
-      onPress={() => onOpen(subject)}
-    />
+    <View style={styles.tucked}>
+      <IconButton
+        plain
+        tone="neutral"
+        icon="ellipsis-vertical"
+        label={t('approaches.safety', { name: subject.name })}
+        onPress={() => onOpen(subject)}
+      />
+    </View>
   );
 }
+
+// The target reaches into the card's padding, which leaves the width to the name.
+const styles = StyleSheet.create({ tucked: { marginRight: -space.lg, marginLeft: -space.sm } });
