@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import {
   cpSync,
   existsSync,
+  mkdirSync,
   readdirSync,
   readFileSync,
   renameSync,
@@ -16,6 +17,9 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { root, run } from './run.mjs';
 
 process.chdir(root);
+
+const APP_VARIABLES = ['API_URL', 'SENTRY_DSN'];
+const SHARED_SOURCES = ['contract/src', 'package-lock.json', 'scripts/build.mjs'];
 
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 
@@ -36,9 +40,7 @@ function filesUnder(path) {
 
 function stampOf({ sources, variables = [] }) {
   const hash = createHash('sha256').update(JSON.stringify(variables.map((name) => process.env[name])));
-  for (const file of [...sources, 'contract/src', 'package-lock.json', 'scripts/build.mjs'].flatMap(
-    filesUnder,
-  )) {
+  for (const file of sources.flatMap(filesUnder)) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -60,7 +62,11 @@ async function bundleServer(folder) {
 }
 
 function exportWebApp(folder) {
-  run('npm', ['run', 'export:web', '--workspace=app', '--global=false', '--', '--output-dir', 'dist']);
+  // Metro's cache holds the app's configuration and does not notice when that changes.
+  const configuration = stampOf({ sources: ['app/app.config.ts'], variables: APP_VARIABLES });
+  const cache = join(root, 'node_modules/.cache', `metro-${configuration.slice(0, 16)}`);
+  mkdirSync(cache, { recursive: true });
+  run('npm', ['run', 'export:web', '--workspace=app', '--global=false'], { TMPDIR: cache });
   cpSync('app/dist', folder, { recursive: true });
   for (const file of filesUnder(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
     const bytes = readFileSync(file);
@@ -85,7 +91,7 @@ const targets = {
       'babel.config.js',
       'package.json',
     ].map((name) => join('app', name)),
-    variables: ['API_URL', 'SENTRY_DSN'],
+    variables: APP_VARIABLES,
     make: exportWebApp,
   },
 };
@@ -106,12 +112,13 @@ if (!isInstalled()) {
 for (const name of process.argv.slice(2)) {
   const folder = join('dist', name);
   const stampFile = `${folder}.stamp`;
-  const stamp = stampOf(targets[name]);
+  const { sources, variables, make } = targets[name];
+  const stamp = stampOf({ sources: [...sources, ...SHARED_SOURCES], variables });
   if (existsSync(folder) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) continue;
 
   console.error(`Building ${folder}…`);
   const draft = `${folder}.${process.pid}`;
-  await targets[name].make(draft);
+  await make(draft);
   rmSync(folder, { recursive: true, force: true });
   renameSync(draft, folder);
   writeFileSync(stampFile, stamp);
