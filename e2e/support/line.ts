@@ -46,6 +46,7 @@ export class Line {
     let isDeaf = false;
     this.#sockets.add(app).add(server);
     app.onMessage((frame) => {
+      if (!this.#sockets.has(app)) return;
       if (String(frame).includes('message:send')) {
         this.sends.push(String(frame));
         isDeaf = this.acknowledgementsToLose > 0;
@@ -58,6 +59,7 @@ export class Line {
       server.send(frame);
     });
     server.onMessage((frame) => {
+      if (!this.#sockets.has(app)) return;
       if (!isDeaf) app.send(frame);
       else if (isAcknowledgement(String(frame))) this.#closeSockets();
     });

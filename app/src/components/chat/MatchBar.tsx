@@ -75,7 +75,7 @@ export function MatchBar({ conversation }: { conversation: Conversation }): Reac
       <AppText variant="small" color="muted">
         {t('chat.match.prompt')}
       </AppText>
-      <Button {...confirming} icon="heart-outline" label={t('chat.match.say')} />
+      <Button {...confirming} label={t('chat.match.say')} />
     </Row>
   );
 }
