@@ -10,7 +10,12 @@ export function kannelGateway(sendsmsUrl: string): SmsGateway {
       const url = new URL(sendsmsUrl);
       url.searchParams.set('to', phone);
       url.searchParams.set('text', text);
-      const response = await fetch(url, { redirect: 'error', signal: AbortSignal.timeout(TIMEOUT_MS) });
+      const response = await fetch(url, {
+        // A kept connection may have been closed unnoticed, and a text cannot safely be sent twice.
+        headers: { connection: 'close' },
+        redirect: 'error',
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      });
       await response.arrayBuffer();
       if (response.status !== ACCEPTED) throw new Error(`The SMS gateway answered ${response.status}`);
     },

@@ -16,7 +16,7 @@ async function crashRepeatedly(settings, alsoCrash?: (round: number) => Promise<
     // Each round is cut at another point of the stories.
     const cutAt = 60 + ((round * 53) % 140);
     await eventually(() => traffic.failures.length > 0 || traffic.acknowledged >= cutAt, 'load', 90_000);
-    expect(traffic.failures).toEqual([]);
+    expect(traffic.failures, server.output).toEqual([]);
 
     await Promise.all([server.stop('SIGKILL'), alsoCrash?.(round), traffic.stop()]);
     await traffic.check(await server.start());
