@@ -5,9 +5,7 @@ import { Listings } from './memory/listings';
 import { MemoryGraph } from './memory/memory-graph';
 import { readChanges, readExtent, readRange, readVersion } from './snapshots';
 
-const NODES_PER_READ = 5_000;
-/** Memory that is never written costs nothing, so a generous guess only spares copying. */
-const EXPECTED_TIES_PER_NODE = 64;
+const NODES_PER_READ = 2_500;
 const READERS_AT_START = 3;
 
 interface Copy {
@@ -20,9 +18,9 @@ interface Copy {
  * the log. So the first catch-up makes the copy exact.
  */
 async function load(db: Db, readers: number): Promise<Copy> {
-  const { version, lastNode } = await readExtent(db);
-  const builder = new LinksBuilder(lastNode * EXPECTED_TIES_PER_NODE);
-  const listings = new Listings();
+  const { version, lastNode, lastSlot } = await readExtent(db);
+  const builder = new LinksBuilder(lastNode);
+  const listings = new Listings(lastNode, lastSlot);
   let next = 0;
   const read = async (): Promise<void> => {
     while (next <= lastNode) {

@@ -81,12 +81,20 @@ export async function readVersion(db: Db): Promise<number> {
   return only(await latestVersion(db, {})).version;
 }
 
-const extent = statement<object, { version: number; lastNode: number }>(
+interface Extent {
+  version: number;
+  lastNode: number;
+  lastSlot: number;
+}
+
+const extent = statement<object, Extent>(
   'network_extent',
-  () => sql`select ${VERSION} as version, (select coalesce(max(node), 0) from members) as "lastNode"`,
+  () => sql`
+    select ${VERSION} as version, (select coalesce(max(node), 0) from members) as "lastNode",
+      (select coalesce(max(slot), 0) from profiles) as "lastSlot"`,
 );
 
-export async function readExtent(db: Db): Promise<{ version: number; lastNode: number }> {
+export async function readExtent(db: Db): Promise<Extent> {
   return only(await extent(db, {}));
 }
 

@@ -168,6 +168,16 @@ describe('the network in memory', () => {
     fc.assert(property, { seed: 2, numRuns: 500 });
   });
 
+  it('cuts a link whose block came between the reading of its two ends', () => {
+    const builder = new LinksBuilder(0);
+    builder.add(1, ACTIVE, [], []);
+    builder.add(9, ACTIVE, [1, 10], [1]);
+    builder.add(10, ACTIVE, [11], []);
+    builder.add(11, ACTIVE, [], []);
+    const graph = new MemoryGraph(builder.build(), new Listings());
+    expect([1, 9, 11].map((one) => graph.linksOf(one))).toEqual([[], [10], [10]]);
+  });
+
   it('reuses the room of abandoned rows, and keeps every link while compacting', () => {
     const links = new Links();
     const graph = new MemoryGraph(links, new Listings());

@@ -4,20 +4,26 @@ import { BLOCKED, CONNECTOR, isLink, mirrored, SAVED, SAVED_BY, TIE_BITS, TIE_SH
 /** Each row follows its owner's node and its capacity, which let compaction walk the pool. */
 const HEADER = 2;
 const SPARE_TIES = 4;
+const TOLERATED_WASTE = 1 / 6;
 const FULL_WEIGHT = 256;
 
 /**
  * Every member's ties, as rows in one array. A row holds its links first, then the ties that a block,
  * status or setting keeps dormant, so a traversal reads links without testing anything. A row that
- * outgrows its place moves to the end of the pool, and a full pool is compacted.
+ * outgrows its place moves to the end of the pool, which is compacted once enough of it lies abandoned.
  */
 export class Links {
-  pool: Int32Array = new Int32Array(0);
+  pool: Int32Array;
   start: Int32Array = new Int32Array(0);
   linkCount: Int32Array = new Int32Array(0);
   settings: Uint8Array = new Uint8Array(0);
-  #tieCount: Int32Array = new Int32Array(0);
+  tieCount: Int32Array = new Int32Array(0);
   #used = 0;
+  #abandoned = 0;
+
+  constructor(expectedTies = 0) {
+    this.pool = new Int32Array(expectedTies);
+  }
 
   /** One more than the highest node that the arrays can hold. */
   get size(): number {
@@ -29,7 +35,7 @@ export class Links {
     this.start = grown(this.start, node + 1);
     this.linkCount = grown(this.linkCount, node + 1);
     this.settings = grownBytes(this.settings, this.size);
-    this.#tieCount = grown(this.#tieCount, node + 1);
+    this.tieCount = grown(this.tieCount, node + 1);
   }
 
   /** What a path through this member counts for. Whole numbers add up alike in any order, on any server. */
@@ -43,15 +49,10 @@ export class Links {
     return this.pool.subarray(this.start[node], this.start[node]! + this.linkCount[node]!);
   }
 
-  /** Makes room, in an empty store, for at most this many ties. Room that is never written costs no memory. */
-  expect(ties: number): void {
-    this.pool = new Int32Array(ties + HEADER * this.size);
-  }
-
-  /** Gives a member who has no row the first `count` of `ties`. */
+  /** Makes a member's row the first `count` of `ties`, and leaves the other ends of those ties alone. */
   setRow(node: number, ties: Int32Array, count: number): void {
-    if (count === 0) return;
-    this.#place(node, count);
+    this.tieCount[node] = 0;
+    this.#reserve(node, count, 0);
     const { pool, settings } = this;
     const start = this.start[node]!;
     const own = settings[node]!;
@@ -63,21 +64,16 @@ export class Links {
       else pool[--dormantStart] = tie;
     }
     this.linkCount[node] = linksEnd - start;
-    this.#tieCount[node] = count;
-  }
-
-  /** Gives up most of the room that `expect` made and rows did not take, so that compaction comes sooner. */
-  trim(): void {
-    this.pool = this.pool.subarray(0, this.#used + (this.#used >> 2));
+    this.tieCount[node] = count;
   }
 
   /** Adds a tie that the row does not hold yet and has room for. */
   #addTie(node: number, other: number, bits: number): void {
     const { pool, linkCount, settings } = this;
     const start = this.start[node]!;
-    const ties = this.#tieCount[node]!;
+    const ties = this.tieCount[node]!;
     let at = start + ties;
-    this.#tieCount[node] = ties + 1;
+    this.tieCount[node] = ties + 1;
     if (isLink(bits, settings[node]!, settings[other]!)) {
       const links = linkCount[node]!;
       pool[at] = pool[start + links]!;
@@ -93,7 +89,7 @@ export class Links {
     const before = new Map<number, number>();
     const after = new Map<number, number>();
     const start = this.start[node]!;
-    for (const tie of this.pool.subarray(start, start + this.#tieCount[node]!)) {
+    for (const tie of this.pool.subarray(start, start + this.tieCount[node]!)) {
       before.set(tie >> TIE_SHIFT, tie & TIE_BITS);
       after.set(tie >> TIE_SHIFT, tie & SAVED_BY);
     }
@@ -110,20 +106,19 @@ export class Links {
       if (same && isLink(bits, settings, theirs) === isLink(bits, oldSettings, theirs)) continue;
       if (before.has(other)) this.#removeTie(other, node);
       if (bits === 0) continue;
-      this.#reserve(other, this.#tieCount[other]! + 1);
+      this.#reserve(other, this.tieCount[other]! + 1, SPARE_TIES + (this.tieCount[other]! >> 3));
       this.#addTie(other, node, mirrored(bits));
     }
 
-    this.linkCount[node] = this.#tieCount[node] = 0;
-    this.#reserve(node, after.size);
-    for (const [other, bits] of after) if (bits !== 0) this.#addTie(node, other, bits);
+    const ties = [...after].flatMap(([other, bits]) => (bits === 0 ? [] : (other << TIE_SHIFT) | bits));
+    this.setRow(node, Int32Array.from(ties), ties.length);
   }
 
   #removeTie(node: number, other: number): void {
     const { pool } = this;
     const start = this.start[node]!;
     const links = this.linkCount[node]!;
-    const ties = this.#tieCount[node]!;
+    const ties = this.tieCount[node]!;
     let at = start + pool.subarray(start, start + ties).findIndex((tie) => tie >> TIE_SHIFT === other);
     if (at < start + links) {
       pool[at] = pool[start + links - 1]!;
@@ -131,26 +126,25 @@ export class Links {
       this.linkCount[node] = links - 1;
     }
     pool[at] = pool[start + ties - 1]!;
-    this.#tieCount[node] = ties - 1;
+    this.tieCount[node] = ties - 1;
   }
 
-  #reserve(node: number, ties: number): void {
+  #reserve(node: number, ties: number, spare: number): void {
     const start = this.start[node]!;
-    if (ties <= (start > 0 ? this.pool[start - 1]! : 0)) return;
-    const capacity = ties + SPARE_TIES + (ties >> 3);
-    if (this.#used + HEADER + capacity > this.pool.length) {
-      this.#compact();
-      // Without a margin, a nearly full pool would be compacted for every row.
-      this.pool = grown(this.pool, this.#used + (this.#used >> 3) + HEADER + capacity);
-    }
-    this.#place(node, capacity);
+    const capacity = start > 0 ? this.pool[start - 1]! : 0;
+    if (ties <= capacity) return;
+    if (this.#abandoned > this.#used * TOLERATED_WASTE) this.#compact();
+    if (start > 0) this.#abandoned += HEADER + capacity;
+    this.pool = grown(this.pool, this.#used + HEADER + ties + spare);
+    this.#place(node, ties + spare);
   }
 
   /** Moves a row to the end of the used part of the pool. */
   #place(node: number, capacity: number): void {
     const from = this.start[node]!;
     const to = this.#used + HEADER;
-    if (from > 0) this.pool.copyWithin(to, from, from + this.#tieCount[node]!);
+    const ties = this.tieCount[node]!;
+    if (ties > 0 && from !== to) this.pool.copyWithin(to, from, from + ties);
     this.pool[to - 2] = node;
     this.pool[to - 1] = capacity;
     this.start[node] = to;
@@ -160,11 +154,11 @@ export class Links {
   /** Slides the live rows over the abandoned ones, in place, so that memory does not double. */
   #compact(): void {
     const end = this.#used;
-    this.#used = 0;
+    this.#used = this.#abandoned = 0;
     for (let at = HEADER; at <= end;) {
       const node = this.pool[at - 2]!;
       const next = at + this.pool[at - 1]! + HEADER;
-      if (this.start[node] === at) this.#place(node, this.#tieCount[node]!);
+      if (this.start[node] === at) this.#place(node, this.tieCount[node]!);
       at = next;
     }
   }

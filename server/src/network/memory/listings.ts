@@ -31,8 +31,8 @@ export interface Sieve {
   passes(slot: number, degree: number): boolean;
   /** The set of members who hold a profile of the gender sought that is visible at the 3rd degree. */
   holders: Int32Array;
-  /** Lists that between them hold every slot that passes, if the wish names anything to list by. */
-  shortlists: number[][] | undefined;
+  /** Every slot that passes at the 1st degree, if they can be found by testing no more than `effort` profiles. */
+  few(effort: number): number[] | undefined;
 }
 
 /** What feeds filter by, for every profile that they may show. */
@@ -48,6 +48,12 @@ export class Listings {
   readonly #idsBySpelling = FACETS.map(() => new Map<string, number>());
   readonly #idsByYear = new Map<number, number>();
   lastSlot = 0;
+
+  /** Told what to expect, it need not grow step by step. */
+  constructor(lastNode = 0, lastSlot = 0) {
+    this.#admit(lastNode + 1);
+    this.#fields = grown(this.#fields, (lastSlot + 1) * WIDTH);
+  }
 
   holderOf(slot: number): number {
     return this.#fields[slot * WIDTH + HOLDER]!;
@@ -122,7 +128,15 @@ export class Listings {
       for (const { field, id } of terms) if (fields[at + field] !== id) return false;
       return true;
     };
-    return { passes, shortlists, holders: this.#holders.at(sought)! };
+    let passing: number[] | undefined;
+    const few = (effort: number): number[] | undefined => {
+      if (!passing && shortlists && slotsIn(shortlists) <= effort) {
+        passing = [];
+        for (const list of shortlists) for (const slot of list) if (passes(slot, 1)) passing.push(slot);
+      }
+      return passing;
+    };
+    return { passes, few, holders: this.#holders.at(sought)! };
   }
 
   /** An unlisted slot stays in the lists of its terms, where its visibility of 0 fails every sieve. */
@@ -181,6 +195,6 @@ function yearOf(day: number): number {
   return Math.floor(day / 10_000);
 }
 
-export function slotsIn(lists: number[][]): number {
+function slotsIn(lists: number[][]): number {
   return lists.reduce((total, list) => total + list.length, 0);
 }

@@ -1,7 +1,8 @@
 import type { Degree } from '@matchmaking/contract';
 import type { Graph, Proposal, ProposalQuery, Reach } from '../graph';
 import type { Links } from './links';
-import type { Listing, Listings } from './listings';
+import type { Listing, Listings, Sieve } from './listings';
+import { bitOf } from './node-set';
 import { Podium } from './podium';
 import { Rings } from './rings';
 import { RANKING_BUDGET, ThirdRing } from './third-ring';
@@ -84,17 +85,26 @@ export class MemoryGraph implements Graph {
       if (degree < (after?.degree ?? 1) || degree !== (wish.degree ?? degree)) continue;
       const podium = new Podium(degree, count - proposals.length, after, listings, wanted);
       if (degree === 3) this.#thirdRing.rank(podium, sieve);
-      else offerRing(rings, podium);
+      else offerRing(rings, podium, sieve);
       proposals.push(...podium.winners());
     }
     return proposals;
   }
 }
 
-function offerRing(rings: Rings, podium: Podium): void {
+function offerRing(rings: Rings, podium: Podium, sieve: Sieve): void {
   const end = rings.widen();
-  const { nodeAt, strength, firstStart, secondStart } = rings;
+  const { near, placeOf, nodeAt, strength, firstStart, secondStart } = rings;
   const [from, to] = podium.degree === 1 ? [firstStart, secondStart] : [secondStart, end];
+  const few = sieve.few(to - from);
+  if (few) {
+    for (const slot of few) {
+      const holder = podium.listings.holderOf(slot);
+      const place = bitOf(near, holder) ? placeOf[holder]! : 0;
+      if (place >= from && place < to) podium.offer(slot, strength[place]!);
+    }
+    return;
+  }
   for (let place = from; place < to; place++) {
     const score = strength[place]!;
     if (score >= podium.floor && score <= podium.ceiling) podium.offerHolder(nodeAt[place]!, score);

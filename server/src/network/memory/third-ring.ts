@@ -1,5 +1,5 @@
 import { grown } from './grow';
-import { slotsIn, type Sieve } from './listings';
+import type { Sieve } from './listings';
 import { bitOf } from './node-set';
 import type { Podium } from './podium';
 import type { Rings } from './rings';
@@ -7,10 +7,12 @@ import { TIE_SHIFT } from './ties';
 
 /** How many links may be followed to rank one viewer's third ring. Only hubs reach it. */
 export const RANKING_BUDGET = 1_000_000;
+/** A hub has already paid for a huge second ring, so it gets only this much of the budget. */
+const HUB_SHARE = 0.25;
 const TOP_SHARE = 0xffff;
 /** What testing a listed profile, and fetching its holder's links, cost beside following one link. */
-const SIEVE_COST = 8;
-const ROW_COST = 60;
+const SIEVE_COST = 20;
+const ROW_COST = 50;
 
 /**
  * Ranks the members three steps from a viewer. Each member of the second ring passes a share to their
@@ -23,6 +25,7 @@ export class ThirdRing {
   /** By node, and all 0 between calls. Each is doubled, with the low bit for "reached". */
   #scores: Int32Array = new Int32Array(0);
   #reached: Int32Array = new Int32Array(0);
+  /** Scratch: one row's sought members, and later the score of each reached member, or -1 for a nearer one. */
   #row: Int32Array = new Int32Array(0);
 
   constructor(
@@ -75,31 +78,19 @@ export class ThirdRing {
       linksByShare[Math.min(shares[place]!, TOP_SHARE)]! += this.#linkCounts[place]!;
     }
     let cut = 0;
-    while (scoring > this.budget) scoring -= linksByShare[++cut]!;
+    while (scoring > this.budget * HUB_SHARE) scoring -= linksByShare[++cut]!;
     for (let place = from; place < to; place++)
       if (Math.min(shares[place]!, TOP_SHARE) <= cut) shares[place] = 0;
     return scoring;
   }
 
   /** The slots that pass a narrow filter, if trying their links costs less than spreading would. */
-  #fewCandidates(
-    { listings }: Podium,
-    { shortlists, passes }: Sieve,
-    spreadCost: number,
-  ): number[] | undefined {
-    if (!shortlists || slotsIn(shortlists) * SIEVE_COST > spreadCost) return undefined;
+  #fewCandidates({ listings }: Podium, sieve: Sieve, spreadCost: number): number[] | undefined {
+    const few = sieve.few(spreadCost / SIEVE_COST);
+    if (!few || few.length * ROW_COST > spreadCost) return undefined;
     const { linkCount } = this.rings.links;
-    const few: number[] = [];
-    let cost = 0;
-    for (const list of shortlists) {
-      for (const slot of list) {
-        if (!passes(slot, 3)) continue;
-        cost += linkCount[listings.holderOf(slot)]! + ROW_COST;
-        if (cost > spreadCost) return undefined;
-        few.push(slot);
-      }
-    }
-    return few;
+    const cost = few.reduce((sum, slot) => sum + linkCount[listings.holderOf(slot)]! + ROW_COST, 0);
+    return cost > spreadCost ? undefined : few;
   }
 
   #offerByLinks(podium: Podium, slot: number, onlyUnscored: boolean): void {
@@ -148,12 +139,22 @@ export class ThirdRing {
 
   #offerReached(podium: Podium, count: number, ceiling: number): void {
     const { near } = this.rings;
-    const [scores, reached] = [this.#scores, this.#reached];
+    const [scores, reached, scoreAt] = [this.#scores, this.#reached, this.#row];
+    let best = 0;
     for (let at = 0; at < count; at++) {
       const node = reached[at]!;
-      const score = scores[node]! >>> 1;
+      const score = (scoreAt[at] = (scores[node]! >>> 1) | (0 - bitOf(near, node)));
       scores[node] = 0;
-      if (score >= podium.floor && score <= ceiling && !bitOf(near, node)) podium.offerHolder(node, score);
+      if (score > best && score <= ceiling) best = score;
+    }
+    // Testing a profile costs trips to memory, so the highest scores go first, a halving at a time.
+    for (let high = best; high >= 0 && !podium.isFull; high = (high >> 1) - 1) {
+      const low = high >> 1;
+      for (let at = 0; at < count; at++) {
+        const score = scoreAt[at]!;
+        if ((score - low) >>> 0 <= high - low && score >= podium.floor)
+          podium.offerHolder(reached[at]!, score);
+      }
     }
   }
 }
