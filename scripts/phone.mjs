@@ -1,6 +1,13 @@
 // Serves the demo to the local network, and the app to a phone through Expo.
 import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 import { root, run } from './run.mjs';
+
+const addresses = Object.values(networkInterfaces())
+  .flat()
+  .filter(({ family, internal }) => family === 'IPv4' && !internal);
+for (const { address } of addresses)
+  console.log(`On a phone on this network, open exp://${address}:8081 in Expo Go.`);
 
 // In development the app looks for its server on this port of the computer that runs Expo.
 const demo = spawn(process.execPath, ['dist/server/cli.js', 'demo'], {
