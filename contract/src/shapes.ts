@@ -61,6 +61,9 @@ export type Gender = z.output<typeof gender>;
 export const seeking = z.enum(['female', 'male', 'other', 'anyone'], 'Choose whom to look for.');
 export type Seeking = z.output<typeof seeking>;
 
+/** Whom a profile seeks unless its holder says otherwise. */
+export const USUALLY_SOUGHT: Record<Gender, Seeking> = { female: 'male', male: 'female', other: 'anyone' };
+
 export const maritalStatus = z.enum(
   ['never_married', 'divorced', 'widowed', 'annulled'],
   'Choose a marital status: never married, divorced, widowed or annulled.',

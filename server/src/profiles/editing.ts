@@ -1,11 +1,10 @@
 import {
   missingToPublish,
-  type Gender,
+  USUALLY_SOUGHT,
   type NewProfile,
   type ProfileChanges,
   type ProfileState,
   type PrivacyChanges,
-  type Seeking,
 } from '@matchmaking/contract';
 import { and, eq, ne } from 'drizzle-orm';
 import { actFor, type Acting } from '../access/acting';
@@ -25,8 +24,6 @@ interface Saved {
   id: string;
   state: ProfileState;
 }
-
-const USUALLY_SOUGHT: Record<Gender, Seeking> = { female: 'male', male: 'female', other: 'anyone' };
 
 function requirePublishable(fields: Parameters<typeof missingToPublish>[0]): void {
   const [missing] = missingToPublish(fields);
