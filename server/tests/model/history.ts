@@ -60,11 +60,11 @@ export class History {
     return actionNames.filter((name) => !this.#tally.has(name));
   }
 
-  /** Goes on for up to three times as long while some action has yet to succeed. */
+  /** Goes on for up to four times as long while some action has yet to succeed. */
   async run({ steps, auditEvery }: { steps: number; auditEvery: number }) {
     try {
       await this.#stage.start();
-      for (let step = 1; step <= (this.neverSucceeded.length > 0 ? 3 * steps : steps); step++) {
+      for (let step = 1; step <= (this.neverSucceeded.length > 0 ? 4 * steps : steps); step++) {
         this.#stage.pass(MINUTES_PER_STEP);
         await this.#takeStep(this.#nextAttempt(OPENING[step - 1]));
         await this.#auditor.audit(step % auditEvery === 0);
@@ -100,7 +100,9 @@ export class History {
     const possible = this.#attemptsAt(name).filter(
       ({ unmet }) => unmet.length === 0 || actions[name].signsIn,
     );
-    return possible.length > 0 ? this.dice.pick(possible) : this.#nextAttempt();
+    if (possible.length === 0) return this.#nextAttempt();
+    const telling = possible.filter(({ option }) => actions[name].isTelling?.(option, this.#stage.facts));
+    return this.dice.pick(telling.length > 0 && this.dice.chance(80) ? telling : possible);
   }
 
   async #takeStep(attempt: Attempt) {

@@ -117,7 +117,11 @@ export class Stage {
   write(by: Member, route: Route, input: Input = {}) {
     const person = this.personOf(by);
     const headers = { 'idempotency-key': randomUUID() };
-    return this.repeatably(by, () => person.send(route, { ...input, headers }));
+    return this.repeatably(by, async () => {
+      const reply = await person.send(route, { ...input, headers });
+      // A sync answers with the members found at that moment, so its replay may rightly differ.
+      return route === api.syncContacts && reply.ok ? { ...reply, text: '' } : reply;
+    });
   }
 
   async repeatably(by: Member, repeat: () => Promise<Outcome>) {

@@ -106,12 +106,15 @@ const removeContacts = action({
 
 function setting(
   weight: number,
-  change: (stage: Stage) => object,
+  change: (stage: Stage, member: Member) => object,
   suits: (member: Member) => boolean = () => true,
 ) {
   return action({
     weight,
-    options: (stage) => byEveryone(stage).flatMap(({ by }) => (suits(by) ? { by, body: change(stage) } : [])),
+    options: (stage) =>
+      byEveryone(stage).flatMap(({ by }) => (suits(by) ? { by, body: change(stage, by) } : [])),
+    isTelling: ({ by }, { approaches }) =>
+      approaches.some(({ state, carrierId }) => state === 'pending' && carrierId === by.id),
     act: ({ by, body }, stage) => stage.write(by, api.updateMe, { body }),
     ensures: ({ by, body }, after) => expect(after.member(by.id)).toMatchObject(body),
   });
@@ -140,7 +143,7 @@ export const accountActions = {
   syncContacts,
   removeContacts,
   chooseConnector: setting(3, ({ dice }) => ({ showAsConnector: dice.chance(70) })),
-  chooseOnlySaved: setting(2, ({ dice }) => ({ onlySavedContacts: dice.chance(40) })),
+  chooseOnlySaved: setting(2, (_, member) => ({ onlySavedContacts: !member.onlySavedContacts })),
   startBrokering: setting(
     2,
     () => ({ brokerMode: true }),

@@ -15,6 +15,8 @@ export interface Action<Chosen extends Option = Option> {
   options(stage: Stage): Chosen[];
   /** An attempt must succeed when all are met, and be refused when one is not. */
   needs?(option: Chosen, facts: Facts): Needs;
+  /** Marks the attempts with the most to undo, which are preferred. */
+  isTelling?(option: Chosen, facts: Facts): boolean;
   act(option: Chosen, stage: Stage): Promise<Outcome>;
   /** Checks a success. The option's rows are those from before it. */
   ensures?(option: Chosen, after: Facts, before: Facts): void;

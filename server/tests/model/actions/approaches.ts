@@ -2,7 +2,7 @@ import { api, DAY_MS, type ApproachKind } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import type { Facts } from '../facts';
 import { interestNeeds, introductionNeeds, pairNeeds, sentToday, type Sending } from '../oracle/contact';
-import { awaitsSubject, delegateRoleOf, holds, holdsOrHelps } from '../oracle/roles';
+import { awaitsSubject, delegateRoleOf, holderNeeds, holdsOrHelps } from '../oracle/roles';
 import { seesWhileActing, sidesOf, sidesSeenBy, sightOf } from '../oracle/sight';
 import type { Outcome, Stage } from '../stage';
 import { uniqueWord } from '../words';
@@ -57,6 +57,7 @@ function sending(weight: number, kind: ApproachKind, role: string) {
         )
         .map((pair) => ({ ...pair, vouched: stage.dice.chance(85) })),
     needs: (option, facts) => (kind === 'interest' ? interestNeeds : introductionNeeds)(facts, option),
+    isTelling: ({ from, to }, facts) => kind === 'introduction' && sightOf(facts, from.holder, to) === 'none',
     act: (option, stage) => send(kind, option, stage),
     ensures: expectSent,
     refuses: expectRefusalInOrder,
@@ -104,7 +105,7 @@ function answering(weight: number, kind: ApproachKind, answer: 'accept' | 'decli
         ({ approach, profile }) => kind === 'introduction' || profile === approach.b,
       ),
     needs: ({ by, profile, hidden, approach: { state, a, b } }, facts) => ({
-      holds: holds(facts, by, profile),
+      ...holderNeeds(facts, by, profile),
       notHidden: !hidden,
       isPending: state === 'pending',
       twoAdultSides: answer === 'decline' || (!a.onHold && !b.onHold && a.holder !== b.holder),

@@ -2,7 +2,7 @@ import { api } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import type { Facts } from '../facts';
 import { interestNeeds, pairNeeds } from '../oracle/contact';
-import { delegateRoleOf, hasDisabled, holds, holdsOrHelps, isShutOut } from '../oracle/roles';
+import { delegateRoleOf, hasDisabled, holderNeeds, holds, holdsOrHelps, isShutOut } from '../oracle/roles';
 import { admits, isShownContact, seesWhileActing } from '../oracle/sight';
 import type { Stage } from '../stage';
 import { uniqueWord } from '../words';
@@ -107,9 +107,12 @@ const disableBroker = action({
     });
   },
   needs: ({ by, profile, broker }, facts) => ({
-    holds: holds(facts, by, profile),
+    ...holderNeeds(facts, by, profile),
     someoneElse: broker !== by,
   }),
+  isTelling: ({ profile, broker }, facts) =>
+    admits(facts, profile, broker) &&
+    facts.liveProfiles.some((client) => client !== profile && delegateRoleOf(facts, broker, client)),
   act: ({ by, profile, broker }, stage) =>
     stage.write(by, api.disableBroker, { params: { id: profile.id, userId: broker.id } }),
   ensures({ profile, broker }, after, before) {
@@ -135,7 +138,7 @@ const enableBroker = action({
         .filter(({ id }) => hasDisabled(stage.facts, profile, id))
         .map((broker) => ({ by, profile, broker })),
     ),
-  needs: ({ by, profile }, facts) => ({ holds: holds(facts, by, profile) }),
+  needs: ({ by, profile }, facts) => ({ ...holderNeeds(facts, by, profile) }),
   act: ({ by, profile, broker }, stage) =>
     stage.write(by, api.enableBroker, { params: { id: profile.id, userId: broker.id } }),
   ensures({ by, profile, broker }, after, before) {

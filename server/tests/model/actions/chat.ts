@@ -98,6 +98,11 @@ function confirming(weight: number, isSecond: boolean, isBrokered: boolean) {
       mayMarry: mayMarry(facts, sides(option).mine),
       otherMayMarry: !isSecond || mayMarry(facts, sides(option).theirs),
     }),
+    isTelling: ({ thread }, { approaches }) =>
+      approaches.some(
+        ({ state, a, b }) =>
+          state === 'pending' && [a, b].some((side) => side === thread.a || side === thread.b),
+      ),
     act: ({ by, thread }, stage) => stage.write(by, api.confirmMatch, at(thread)),
     ensures({ thread }, after, before) {
       const { a, b, matchedAt } = after.conversation(thread.id);

@@ -1,8 +1,8 @@
 import { api, type Gender } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import { bornAgo } from '../../support';
-import { hasOwnProfile, holds, holdsOrHelps } from '../oracle/roles';
-import { markOf, seesWhileActing, sightOf } from '../oracle/sight';
+import { hasOwnProfile, holderNeeds, holds, holdsOrHelps } from '../oracle/roles';
+import { eligibleForFeed, markOf, seesWhileActing, sightOf } from '../oracle/sight';
 import type { Stage } from '../stage';
 import { smallPhoto, uniqueProfileText } from '../words';
 import { action, at, byEveryone, forEachPair, forEachProfile } from './action';
@@ -119,7 +119,7 @@ const setPrivacy = action({
     const body = { visibleDegree: degree(), contactableDegree: degree() };
     return forEachProfile(stage).map((option) => ({ ...option, body }));
   },
-  needs: ({ by, profile }, facts) => ({ holds: holds(facts, by, profile) }),
+  needs: ({ by, profile }, facts) => ({ ...holderNeeds(facts, by, profile) }),
   act: ({ by, profile, body }, stage) => stage.write(by, api.updatePrivacy, { ...at(profile), body }),
   ensures: ({ profile, body }, after) => expect(after.profile(profile.id)).toMatchObject(body),
 });
@@ -149,7 +149,7 @@ const removePhoto = action({
 const removeProfile = action({
   weight: 1,
   options: forEachProfile,
-  needs: ({ by, profile }, facts) => ({ holds: holds(facts, by, profile) }),
+  needs: ({ by, profile }, facts) => ({ ...holderNeeds(facts, by, profile) }),
   act: ({ by, profile }, stage) => stage.write(by, api.removeProfile, at(profile)),
   ensures: ({ profile }, after) => expect(after.profile(profile.id).state).toBe('removed'),
 });
@@ -165,6 +165,7 @@ const setMark = action({
     sees: sightOf(facts, by, to) === 'full',
     seesAsThatProfile: seesWhileActing(facts, by, from, to),
   }),
+  isTelling: ({ from, to }, facts) => eligibleForFeed(facts, to.holder, to).includes(from),
   act: ({ by, from, to, kind }, stage) =>
     stage.write(by, api.setMark, { params: { id: from.id, kind, targetId: to.id } }),
   ensures: ({ from, to, kind }, after) => expect(markOf(after, from, to)).toBe(kind),

@@ -2,6 +2,7 @@ import { api } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import type { Facts, Member, Profile } from '../facts';
 import { areBlocked } from '../oracle/network';
+import { roleOf } from '../oracle/roles';
 import { sightOf } from '../oracle/sight';
 import type { Stage } from '../stage';
 import { action, byEveryone } from './action';
@@ -65,6 +66,27 @@ const blockNumber = action({
   ensures: ({ by, number }, after) => expectBlocked(after, by, [number]),
 });
 
+/** A member who reads one side's inbox blocks the other side: as its holder, or only as its helper. */
+function blockingInChat(role: string) {
+  return action({
+    weight: 1,
+    options: ({ facts }) =>
+      facts.conversations
+        .filter(({ state }) => state === 'active')
+        .flatMap(({ a, b }) => [
+          [a, b],
+          [b, a],
+        ])
+        .flatMap(([mine, { holder: other }]) =>
+          facts.activeMembers
+            .filter((by) => by !== other && roleOf(facts, by, mine) === role)
+            .map((by) => ({ by, other })),
+        ),
+    act: ({ by, other }, stage) => stage.write(by, api.block, { body: { userId: other.id } }),
+    ensures: ({ by, other }, after) => expectBlocked(after, by, [other.numberKey]),
+  });
+}
+
 const unblock = action({
   weight: 4,
   options: (stage) =>
@@ -104,4 +126,13 @@ const reportMember = action({
   ensures: expectOnlyReported,
 });
 
-export const safetyActions = { blockProfile, blockMember, blockNumber, unblock, reportProfile, reportMember };
+export const safetyActions = {
+  blockProfile,
+  blockMember,
+  blockNumber,
+  blockInChat: blockingInChat('holder'),
+  blockAsHelper: blockingInChat('helper'),
+  unblock,
+  reportProfile,
+  reportMember,
+};

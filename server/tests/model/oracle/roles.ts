@@ -26,6 +26,12 @@ export function holdsOrHelps(facts: Facts, member: Member, profile: Profile) {
   return ['holder', 'helper'].includes(roleOf(facts, member, profile) ?? '');
 }
 
+/** What only a holder may do. Each other role fails on a need of its own, so that each is tried. */
+export function holderNeeds(facts: Facts, member: Member, profile: Profile) {
+  const role = roleOf(facts, member, profile);
+  return { actsForIt: !!role, notAHelper: role !== 'helper', notABroker: role !== 'broker' };
+}
+
 export function hasOwnProfile(facts: Facts, member: Member) {
   return facts.liveProfiles.some((profile) => profile.isOwn && profile.holder === member);
 }
