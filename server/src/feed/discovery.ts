@@ -21,7 +21,11 @@ export function wishOf(work: MemberWork, acting: Acting, query: FeedQuery): Wish
   return { ...query, seeking: acting.seeking, today: work.today };
 }
 
-export interface Discovery {
+export interface Discovered extends Sighting {
+  connectorCount: number;
+}
+
+interface Discovery {
   acting: Acting;
   wish: Wish;
   query: PageQuery;
@@ -35,11 +39,11 @@ export interface Discovery {
 export async function discover(
   work: MemberWork,
   { acting, wish, query, alsoSeenBy, belongs }: Discovery,
-): Promise<Page<Sighting>> {
+): Promise<Page<Discovered>> {
   let after = readCursor(work, query, rank);
   const graph = await work.network();
 
-  const found = new Map<number, { proposal: Proposal; profile: Sighting }>();
+  const found = new Map<number, { proposal: Proposal; profile: Discovered }>();
   let waiting: Proposal[] = [];
   let except: Set<number> | undefined;
   let isLastBatch = false;
@@ -58,10 +62,18 @@ export async function discover(
     const proposals = waiting.splice(0, portion);
     const degrees = new Map(proposals.map((proposal) => [proposal.holderNode, proposal.degree]));
     const slots = proposals.map(({ slot }) => slot);
+    // Counted now, while the index still holds this member's rings.
+    const connectorCounts = proposals.map(
+      ({ holderNode }) => graph.connectorsBetween(work.member.node, holderNode).length,
+    );
     const profiles = await examineSlots(work, slots, acting, (node) => degrees.get(node) ?? null);
-    for (const proposal of proposals) {
+    for (const [place, proposal] of proposals.entries()) {
       const profile = profiles.get(proposal.slot);
-      if (profile && belongs(profile)) found.set(proposal.slot, { proposal, profile });
+      if (!profile || !belongs(profile)) continue;
+      found.set(proposal.slot, {
+        proposal,
+        profile: Object.assign(profile, { connectorCount: connectorCounts[place] ?? 0 }),
+      });
     }
   }
   const page = pageFrom(work, query, [...found.values()], ({ proposal }) => rank.parse(proposal));

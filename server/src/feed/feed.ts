@@ -11,7 +11,8 @@ export async function feedPage(
   query: FeedQuery,
 ): Promise<Page<FeedCard>> {
   const { member } = work;
-  const [acting, graph] = await Promise.all([actFor(work, profileId, 'browse'), work.network()]);
+  // The index catches up while the policy is asked.
+  const [acting] = await Promise.all([actFor(work, profileId, 'browse'), work.network()]);
   const wish = wishOf(work, acting, query);
   if (!member.hasSynced) return { items: [], nextCursor: null };
 
@@ -23,9 +24,8 @@ export async function feedPage(
     belongs: (profile) => belongsInFeed(work, profile),
   });
   const cards = items.flatMap((profile): FeedCard[] => {
-    const { degree, holderNode } = profile;
+    const { degree, connectorCount } = profile;
     if (degree === null) return [];
-    const connectorCount = degree === 1 ? 0 : graph.connectorsBetween(member.node, holderNode).length;
     return [
       { ...cardOf(work, profile), degree, connectorCount, standing: standingOf(work, acting, profile) },
     ];

@@ -36,7 +36,7 @@ async function load(db: Db, readers: number): Promise<Copy> {
   return { graph: new MemoryGraph(builder.build(), listings), version };
 }
 
-/** Brings a copy up to date, unless the log cannot. Callers never wait for each other here. */
+/** Brings a copy up to date, unless the log cannot. */
 async function catchUp(db: Db, copy: Copy): Promise<boolean> {
   const known = copy.version;
   const latest = await readVersion(db);
@@ -53,6 +53,20 @@ async function catchUp(db: Db, copy: Copy): Promise<boolean> {
   return true;
 }
 
+/** Callers who arrive during a run share the next one. The present one may have looked too early for them. */
+function inBatches<Result>(run: () => Promise<Result>): () => Promise<Result> {
+  let running: Promise<Result> | undefined;
+  let next: Promise<Result> | undefined;
+  const join = (): Promise<Result> => {
+    if (!running) return (running = run().finally(() => (running = undefined)));
+    return (next ??= Promise.allSettled([running]).then(() => {
+      next = undefined;
+      return join();
+    }));
+  };
+  return join;
+}
+
 export async function loadNetworkIndex(database: Database): Promise<NetworkIndex> {
   let copy = await load(database.db, READERS_AT_START);
   let reloading: Promise<void> | undefined;
@@ -67,13 +81,15 @@ export async function loadNetworkIndex(database: Database): Promise<NetworkIndex
       await reloading;
     });
 
-  return {
-    async current(db): Promise<Graph> {
-      for (;;) {
-        const tried = copy;
-        if (await catchUp(db, tried)) return tried.graph;
-        await replace(db, tried);
-      }
-    },
-  };
+  async function current(db: Db): Promise<Graph> {
+    for (;;) {
+      const tried = copy;
+      if (await catchUp(db, tried)) return tried.graph;
+      await replace(db, tried);
+    }
+  }
+
+  // A caller in a transaction must not wait for others: they may be waiting for its connection.
+  const together = inBatches(() => current(database.db));
+  return { current: (db) => (db === database.db ? together() : current(db)) };
 }

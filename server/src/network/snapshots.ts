@@ -109,11 +109,15 @@ export async function readRange(db: Db, from: number, to: number): Promise<Snaps
 
 const changedSince = statement<{ since: number }, SnapshotRow & { version: number; logged: number }>(
   'network_changes_since',
+  // With both ends of the range hidden from it, the planner picks the index and keeps its plan.
   ({ since }) => sql`
-    with changed as materialized (
-      select array(select distinct unnest(nodes) from network_changes where version > ${since}) as nodes
+    with logged as materialized (
+      select nodes from network_changes
+      where version between (select ${since}::bigint + 1) and (select max(version) from network_changes)
+    ), changed as materialized (
+      select array(select distinct unnest(nodes) from logged) as nodes
     )
-    select ${VERSION} as version, (select count(*)::int from network_changes where version > ${since}) as logged,
+    select ${VERSION} as version, (select count(*)::int from logged) as logged,
       ${snapshotColumns((node) => sql`${node} = any((select nodes from changed)::int[])`)}`,
 );
 

@@ -104,17 +104,17 @@ export class Rings {
   connectorsTo(target: number): number[] {
     const degree = this.degreeOf(target);
     if (degree === null || degree === 1) return [];
-    this.widen();
     const { links } = this;
     const found = new Set<number>();
-    const gather = (node: number): void => {
-      if (!bitOf(this.near, node)) return;
-      for (let step = this.#lastStep[this.placeOf[node]!]!; step > 0; step = this.#steps[step + 1]!) {
-        found.add(this.#steps[step]!);
-      }
-    };
-    if (degree === 2) gather(target);
-    else for (const tie of links.of(target)) gather(tie >> TIE_SHIFT);
+    for (const tie of links.of(target)) {
+      const via = tie >> TIE_SHIFT;
+      if (!bitOf(this.near, via)) continue;
+      const place = this.placeOf[via]!;
+      if (degree === 3) {
+        for (let step = this.#lastStep[place]!; step > 0; step = this.#steps[step + 1]!)
+          found.add(this.#steps[step]!);
+      } else if (place < this.secondStart && links.weight(via) > 0) found.add(via);
+    }
     return [...found].sort((a, b) => links.linkCount[a]! - links.linkCount[b]! || a - b);
   }
 
