@@ -89,6 +89,7 @@ const targets = {
       'index.ts',
       'app.config.ts',
       'babel.config.js',
+      'metro.config.js',
       'package.json',
     ].map((name) => join('app', name)),
     variables: APP_VARIABLES,

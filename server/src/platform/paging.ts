@@ -5,7 +5,7 @@ import { invalid } from './refusal';
 import type { Work } from './work';
 
 /** Cursors are sealed: positions and scores would tell a client about rows that it may not see. */
-export function writeCursor(work: Work, position: unknown): string {
+function writeCursor(work: Work, position: unknown): string {
   return work.services.secrets.seal(JSON.stringify({ position }));
 }
 

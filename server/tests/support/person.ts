@@ -19,7 +19,7 @@ export interface Site {
   codeFor(phone: string): string | undefined;
 }
 
-export type ProfileForm = Partial<RouteInput<typeof api.createProfile>['body']>;
+export type ProfileEntries = Partial<RouteInput<typeof api.createProfile>['body']>;
 type SignUpFields = Partial<RouteInput<typeof api.signUp>['body']>;
 
 let nextNumber = 9_810_000_000 + randomInt(9_000_000);
@@ -45,7 +45,7 @@ export class Person extends Caller {
   }
 
   /** Signs up and, given a gender, publishes a profile. The feed stays empty until a `sync`. */
-  static async join(site: Site, name: string, gender?: Gender, fields: ProfileForm = {}) {
+  static async join(site: Site, name: string, gender?: Gender, fields: ProfileEntries = {}) {
     const person = new Person(site, name);
     person.birthDate = fields.birthDate ?? person.birthDate;
     await person.signUp();
@@ -94,7 +94,7 @@ export class Person extends Caller {
     return this.call(api.syncContacts, { body: { hashes: people.map((person) => person.hash) } });
   }
 
-  profileForm(gender: Gender, fields?: ProfileForm) {
+  profileForm(gender: Gender, fields?: ProfileEntries) {
     return {
       relation: 'self',
       displayName: this.name,
@@ -110,11 +110,11 @@ export class Person extends Caller {
       about: 'Cooks on Sundays and reads on trains.',
       state: 'published',
       ...fields,
-    } satisfies ProfileForm;
+    } satisfies ProfileEntries;
   }
 
   /** Creates a profile, which becomes `profileId`. */
-  async publish(gender: Gender, fields?: ProfileForm) {
+  async publish(gender: Gender, fields?: ProfileEntries) {
     this.profileId = (await this.call(api.createProfile, { body: this.profileForm(gender, fields) })).id;
     return this.profileId;
   }

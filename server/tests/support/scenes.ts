@@ -1,5 +1,5 @@
 import { api, type Gender } from '@matchmaking/contract';
-import type { Person, ProfileForm } from './person';
+import type { Person, ProfileEntries } from './person';
 import type { World } from './world';
 
 /** Arjun has saved Bhavna. */
@@ -49,13 +49,13 @@ export function switchFor(holder: WithProfile, broker: Person) {
   return { params: { id: holder.profileId, userId: broker.userId } };
 }
 
-export function formFor(subject: Person, gender: Gender, fields: ProfileForm = {}) {
+export function formFor(subject: Person, gender: Gender, fields: ProfileEntries = {}) {
   const forOther = { relation: 'relative', subjectHash: subject.hash, subjectAgreed: true } as const;
   return { body: subject.profileForm(gender, { ...forOther, ...fields }) };
 }
 
 /** Publishes a profile for someone else, which becomes that subject's `profileId`. */
-export async function publishFor(creator: Person, subject: Person, gender: Gender, fields?: ProfileForm) {
+export async function publishFor(creator: Person, subject: Person, gender: Gender, fields?: ProfileEntries) {
   subject.profileId = (await creator.call(api.createProfile, formFor(subject, gender, fields))).id;
   return subject;
 }

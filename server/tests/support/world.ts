@@ -11,7 +11,7 @@ import { readSettings, type Environment } from '../../src/platform/settings';
 import { runSweeps } from '../../src/platform/sweeps';
 import { openServer, sweeps } from '../../src/server';
 import { createPostgresDatabase, databaseInMemory, testDatabaseUrl } from './databases';
-import { Person, type ProfileForm, type Site } from './person';
+import { Person, type ProfileEntries, type Site } from './person';
 import { Texts } from './texts';
 
 interface Duration {
@@ -98,7 +98,7 @@ export class World implements Site {
     return new Person(this, name);
   }
 
-  join(name: string, gender?: Gender, fields?: ProfileForm) {
+  join(name: string, gender?: Gender, fields?: ProfileEntries) {
     return Person.join(this, name, gender, fields);
   }
 
