@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { statement } from '../platform/database/statement';
+import { anyOf, statement } from '../platform/database/statement';
 
 /** A pending or accepted approach between a profile and one whose inbox the viewer may see it in. */
 export interface Dealing {
@@ -19,7 +19,7 @@ export const dealingsWith = statement<{ viewerId: string; ids: readonly string[]
         a.answer_${sql.raw(theirs)} = 'accepted' as "hasAccepted",
         a.carrier_id is not distinct from ${viewerId} as "viewerCarries"
       from approaches a join mine on mine.id = a.profile_${sql.raw(mine)}
-      where a.profile_${sql.raw(theirs)} = any(${ids}) and not a.hidden_from_${sql.raw(mine)}
+      where a.profile_${sql.raw(theirs)} = ${anyOf(ids)} and not a.hidden_from_${sql.raw(mine)}
         and (a.state = 'accepted' or (a.state = 'pending' and a.expires_at > ${now}))
         and (mine.whole_inbox or a.carrier_id = ${viewerId})`;
     return sql`

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { statement } from '../platform/database/statement';
+import { anyOf, statement } from '../platform/database/statement';
 import type { Work } from '../platform/work';
 
 const lock = statement<{ keys: readonly string[]; profileIds: readonly string[] }, never>(
@@ -7,10 +7,10 @@ const lock = statement<{ keys: readonly string[]; profileIds: readonly string[] 
   ({ keys, profileIds }) => sql`
     select pg_advisory_xact_lock(lock_id) from (
       select distinct hashtextextended(key::text, 0) as lock_id from (
-        select unnest(${keys}::uuid[]) as key
+        select unnest((select ${keys}::uuid[])) as key
         union all
         select unnest(array[h.number_key, p.subject_key])
-        from profiles p join members h on h.id = p.holder_id where p.id = any(${profileIds})
+        from profiles p join members h on h.id = p.holder_id where p.id = ${anyOf(profileIds)}
       ) parties
       order by lock_id
     ) ordered`,

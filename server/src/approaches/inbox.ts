@@ -1,13 +1,13 @@
 import type { api, InboxRow, InboxTab, Page, PageQuery, RouteReply } from '@matchmaking/contract';
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { actFor, seesWholeInbox, type Acting } from '../access/acting';
 import { counterpartOf } from '../access/cards';
 import { examine, type Sighting } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import { members } from '../members/tables';
-import { only } from '../platform/database/statement';
+import { only, prepared, statement, type Placeholders, type Statement } from '../platform/database/statement';
 import { dayInIndia } from '../platform/india-day';
-import { newestFirst } from '../platform/paging';
+import { newestBefore } from '../platform/paging';
 import { leftToday } from './daily-limit';
 import { isPending, shownState, stateAt } from './lifecycle';
 import { movesOn, sideOf } from './moves';
@@ -20,17 +20,69 @@ interface Listed {
   conversationId: string | null;
 }
 
-function tabsOf(work: MemberWork, acting: Acting): Record<InboxTab, SQL | undefined> {
-  const carried = seesWholeInbox(acting) ? undefined : eq(approaches.carrierId, work.member.id);
-  const asA = and(eq(approaches.profileA, acting.id), eq(approaches.hiddenFromA, false), carried);
-  const asB = and(eq(approaches.profileB, acting.id), eq(approaches.hiddenFromB, false), carried);
-  const interest = eq(approaches.kind, 'interest');
+interface Reader {
+  profileId: string;
+  memberId: string;
+  wholeInbox: boolean;
+}
+
+function readerOf({ member }: MemberWork, acting: Acting): Reader {
+  return { profileId: acting.id, memberId: member.id, wholeInbox: seesWholeInbox(acting) };
+}
+
+function tabsOf({
+  profileId,
+  memberId,
+  wholeInbox,
+}: Placeholders<Reader>): Record<InboxTab, SQL | undefined> {
+  const mayRead = or(sql`${wholeInbox}::boolean`, eq(approaches.carrierId, memberId));
+  const asA = and(eq(approaches.profileA, profileId), not(approaches.hiddenFromA), mayRead);
+  const asB = and(eq(approaches.profileB, profileId), not(approaches.hiddenFromB), mayRead);
+  const interest = sql`${approaches.kind} = 'interest'`;
   return {
     received: and(interest, asB),
     sent: and(interest, asA),
-    introductions: and(eq(approaches.kind, 'introduction'), or(asA, asB)),
+    introductions: and(not(interest), or(asA, asB)),
   };
 }
+
+type TabPage = Reader & { before: number; count: number };
+
+function rowsOf(tab: InboxTab): Statement<TabPage, Listed> {
+  return prepared<TabPage, Listed>(`inbox_${tab}`, (db, page) =>
+    db
+      .select({
+        seq: approaches.seq,
+        approach: approaches,
+        carrierName: members.name,
+        conversationId: sql<string | null>`(
+          select c.id from conversations c
+          where c.approach_id = ${approaches.id} and ${page.memberId} in (c.member_a, c.member_b)
+          order by c.state = 'active' desc, c.created_at desc limit 1)`,
+      })
+      .from(approaches)
+      .leftJoin(members, eq(members.id, approaches.carrierId))
+      .where(and(tabsOf(page)[tab], lt(approaches.seq, page.before)))
+      .orderBy(desc(approaches.seq))
+      .limit(page.count),
+  );
+}
+
+const ROWS = { received: rowsOf('received'), sent: rowsOf('sent'), introductions: rowsOf('introductions') };
+
+const pendingCounts = statement<Reader & { now: Date }, Record<InboxTab, number>>(
+  'inbox_counts',
+  (reader) => {
+    const { profileId, now } = reader;
+    const tabs = tabsOf(reader);
+    const unanswered = sql`case when profile_a = ${profileId} then answer_a else answer_b end = 'pending'`;
+    return sql`
+    select count(*) filter (where ${tabs.received})::int as received,
+      count(*) filter (where ${tabs.sent})::int as sent,
+      count(*) filter (where ${tabs.introductions} and ${unanswered})::int as introductions
+    from approaches where ${isPending(now)} and (profile_a = ${profileId} or profile_b = ${profileId})`;
+  },
+);
 
 /** When it is pending, the instant at which it expires. */
 export function deadlineOf(now: Date, row: { state: string; expiresAt: Date }): string | null {
@@ -68,22 +120,8 @@ export async function readInbox(
   query: PageQuery & { tab: InboxTab },
 ): Promise<Page<InboxRow>> {
   const acting = await actFor(work, id, 'browse');
-  const page = await newestFirst<Listed>(work, query, approaches.seq, (older, count) =>
-    work.db
-      .select({
-        seq: approaches.seq,
-        approach: approaches,
-        carrierName: members.name,
-        conversationId: sql<string | null>`(
-          select c.id from conversations c
-          where c.approach_id = ${approaches.id} and ${work.member.id} in (c.member_a, c.member_b)
-          order by c.state = 'active' desc, c.created_at desc limit 1)`,
-      })
-      .from(approaches)
-      .leftJoin(members, and(eq(members.id, approaches.carrierId), sql`${members.status} <> 'deleted'`))
-      .where(and(tabsOf(work, acting)[query.tab], older))
-      .orderBy(desc(approaches.seq))
-      .limit(count),
+  const page = await newestBefore(work, query, (window) =>
+    ROWS[query.tab](work.db, { ...readerOf(work, acting), ...window }),
   );
   const otherId = ({ approach }: Listed): string =>
     approach.profileA === id ? approach.profileB : approach.profileA;
@@ -97,17 +135,7 @@ export async function readInbox(
 
 export async function countInbox(work: MemberWork, id: string): Promise<RouteReply<typeof api.inboxCounts>> {
   const acting = await actFor(work, id, 'browse');
-  const tabs = tabsOf(work, acting);
-  const countOf = (which: SQL | undefined): SQL<number> => sql`count(*) filter (where ${which})::int`;
-  const unanswered = sql`case when profile_a = ${id} then answer_a else answer_b end = 'pending'`;
-  const counts = await work.db
-    .select({
-      received: countOf(tabs.received),
-      sent: countOf(tabs.sent),
-      introductions: countOf(and(tabs.introductions, unanswered)),
-    })
-    .from(approaches)
-    .where(and(isPending(work.now), or(eq(approaches.profileA, id), eq(approaches.profileB, id))));
+  const counts = await pendingCounts(work.db, { ...readerOf(work, acting), now: work.now });
   const left = await leftToday(work, acting);
   return {
     ...only(counts),

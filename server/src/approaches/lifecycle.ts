@@ -5,7 +5,7 @@
 //           ── its sender withdraws ▶ withdrawn
 //           ── 30 days, or a rule ──▶ expired
 import { daysAfter, LIMITS, type ApproachState } from '@matchmaking/contract';
-import { and, eq, gt, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { closeRequests } from '../brokers/request-closing';
 import { brokerRequests } from '../brokers/tables';
 import { openConversation } from '../chat/threads';
@@ -35,7 +35,7 @@ export function stateAt<State extends string>(
   return state === 'pending' && expiresAt <= now ? 'expired' : state;
 }
 
-export function isPending(now: Date): SQL {
+export function isPending(now: Date | Placeholder): SQL {
   return sql`(${eq(approaches.state, 'pending')} and ${gt(approaches.expiresAt, now)})`;
 }
 

@@ -2,8 +2,8 @@ import { LIMITS, type Message, type MessageSend, type Page, type PageQuery } fro
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
-import { statement } from '../platform/database/statement';
-import { mapPage, newestFirst } from '../platform/paging';
+import { prepared, statement, type Placeholders } from '../platform/database/statement';
+import { mapPage, newestBefore } from '../platform/paging';
 import { tryLater, type Refusal } from '../platform/refusal';
 import { ownThread, threadClosed } from './sides';
 import { messages } from './tables';
@@ -16,16 +16,20 @@ export function messageOf(row: Omit<typeof messages.$inferSelect, 'senderId'>): 
   return { id, conversationId, seq, senderProfileId, clientId, body, ...times };
 }
 
-export async function listMessages(work: MemberWork, id: string, query: PageQuery): Promise<Page<Message>> {
-  await ownThread(work, id);
-  const page = await newestFirst(work, query, messages.seq, (older, count) =>
-    work.db
+const messagesBefore = prepared(
+  'messages_before',
+  (db, { id, before, count }: Placeholders<{ id: string; before: number; count: number }>) =>
+    db
       .select()
       .from(messages)
-      .where(and(eq(messages.conversationId, id), older))
+      .where(and(eq(messages.conversationId, id), sql`${messages.seq} < ${before}::bigint`))
       .orderBy(desc(messages.seq))
       .limit(count),
-  );
+);
+
+export async function listMessages(work: MemberWork, id: string, query: PageQuery): Promise<Page<Message>> {
+  await ownThread(work, id);
+  const page = await newestBefore(work, query, (window) => messagesBefore(work.db, { id, ...window }));
   return mapPage(page, messageOf);
 }
 

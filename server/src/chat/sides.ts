@@ -1,5 +1,6 @@
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type Placeholder, type SQL } from 'drizzle-orm';
 import type { MemberWork } from '../members/member';
+import { prepared, type Statement } from '../platform/database/statement';
 import { notFound, refused, type Refusal } from '../platform/refusal';
 import { conversations, type ConversationRow } from './tables';
 
@@ -18,7 +19,7 @@ export interface OwnThread extends ConversationRow {
 }
 
 /** The conversations that a member writes in. Nobody else ever reads them, delegates included. */
-export function writtenBy(memberId: string): SQL | undefined {
+export function writtenBy(memberId: string | Placeholder): SQL | undefined {
   return or(eq(conversations.memberA, memberId), eq(conversations.memberB, memberId));
 }
 
@@ -34,13 +35,22 @@ export function withSides(thread: ConversationRow, memberId: string): OwnThread 
   return { ...thread, mine: side(isA ? 'A' : 'B'), theirs: side(isA ? 'B' : 'A') };
 }
 
+function threadQuery(lock: boolean): Statement<{ id: string; memberId: string }, ConversationRow> {
+  return prepared(lock ? 'lock_own_thread' : 'own_thread', (db, { id, memberId }) => {
+    const query = db
+      .select()
+      .from(conversations)
+      .where(and(eq(conversations.id, id), writtenBy(memberId)));
+    return lock ? query.for('no key update') : query;
+  });
+}
+
+const readThread = threadQuery(false);
+const lockThread = threadQuery(true);
+
 /** With `lock`, sends and closings wait for this transaction. */
 export async function ownThread(work: MemberWork, id: string, { lock = false } = {}): Promise<OwnThread> {
-  const query = work.db
-    .select()
-    .from(conversations)
-    .where(and(eq(conversations.id, id), writtenBy(work.member.id)));
-  const [thread] = await (lock ? query.for('no key update') : query);
+  const [thread] = await (lock ? lockThread : readThread)(work.db, { id, memberId: work.member.id });
   if (!thread) throw notFound();
   return withSides(thread, work.member.id);
 }

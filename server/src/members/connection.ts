@@ -1,9 +1,16 @@
-import type { Connection, Degree } from '@matchmaking/contract';
-import { inArray } from 'drizzle-orm';
+import type { Connection, Degree, Person } from '@matchmaking/contract';
+import { sql } from 'drizzle-orm';
+import { anyOf, statement } from '../platform/database/statement';
 import type { MemberWork } from './member';
-import { members } from './tables';
 
 const NAMED_CONNECTORS = 5;
+
+const namesInOrder = statement<{ nodes: number[] }, Person>(
+  'names_of_nodes',
+  ({ nodes }) => sql`
+    select id as "userId", name from members
+    where node = ${anyOf(nodes, 'int')} order by array_position(${nodes}::int[], node)`,
+);
 
 /** How the signed-in member reaches the member at `node`, through connectors who allow being shown. */
 export async function connectionTo(
@@ -13,15 +20,6 @@ export async function connectionTo(
 ): Promise<Connection> {
   const nodes = degree ? (await work.network()).connectorsBetween(work.member.node, node) : [];
   if (nodes.length === 0) return { degree, connectorCount: 0, connectors: [] };
-  const strongest = nodes.slice(0, NAMED_CONNECTORS);
-  const named = await work.db
-    .select({ userId: members.id, name: members.name, node: members.node })
-    .from(members)
-    .where(inArray(members.node, strongest));
-  named.sort((one, other) => strongest.indexOf(one.node) - strongest.indexOf(other.node));
-  return {
-    degree,
-    connectorCount: nodes.length,
-    connectors: named.map(({ userId, name }) => ({ userId, name })),
-  };
+  const connectors = await namesInOrder(work.db, { nodes: nodes.slice(0, NAMED_CONNECTORS) });
+  return { degree, connectorCount: nodes.length, connectors };
 }

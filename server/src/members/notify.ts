@@ -1,10 +1,8 @@
 import type { Topic } from '@matchmaking/contract';
-import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
-import { sessions } from '../auth/tables';
-import { statement } from '../platform/database/statement';
+import { sql } from 'drizzle-orm';
+import { anyOf, statement } from '../platform/database/statement';
 import type { Alert } from '../platform/services';
 import type { Work } from '../platform/work';
-import { members } from './tables';
 
 type MemberIds = readonly (string | null | undefined)[];
 
@@ -25,10 +23,10 @@ const teamOf = statement<
 >(
   'team_of_profiles',
   ({ profileIds, carrierIds }) => sql`
-    select holder_id as "memberId" from profiles where id = any(${profileIds})
+    select holder_id as "memberId" from profiles where id = ${anyOf(profileIds)}
     union
     select delegate_id from representations
-    where profile_id = any(${profileIds}) and state = 'active'
+    where profile_id = ${anyOf(profileIds)} and state = 'active'
       and (role = 'helper' or ${carrierIds}::uuid[] is null or delegate_id = any(${carrierIds}))`,
 );
 
@@ -45,24 +43,21 @@ export async function tellTeams(
   tell(work, [...team.map(({ memberId }) => memberId), ...(carrierIds ?? [])], topics);
 }
 
+const devicesOf = statement<{ memberIds: string[]; kind: Alert['kind']; now: Date }, { token: string }>(
+  'devices_to_alert',
+  ({ memberIds, kind, now }) => sql`
+    select s.push_token as token from sessions s join members m on m.id = s.member_id
+    where s.member_id = ${anyOf(memberIds)} and s.push_token is not null and s.expires_at > ${now}
+      and coalesce((m.notifications ->> ${kind}::text)::boolean, true)`,
+);
+
 /** After the commit, sends a push alert to those of the members who have not switched its kind off. */
 export function alert(work: Work, memberIds: MemberIds, message: Alert): void {
   const audience = distinct(memberIds);
   if (audience.length === 0) return;
   const { database, push, log } = work.services;
   work.afterCommit(async () => {
-    const devices = await database.db
-      .select({ token: sql<string>`${sessions.pushToken}` })
-      .from(sessions)
-      .innerJoin(members, eq(members.id, sessions.memberId))
-      .where(
-        and(
-          inArray(members.id, audience),
-          isNotNull(sessions.pushToken),
-          gt(sessions.expiresAt, work.now),
-          sql`coalesce((${members.notifications} ->> ${message.kind})::boolean, true)`,
-        ),
-      );
+    const devices = await devicesOf(database.db, { memberIds: audience, kind: message.kind, now: work.now });
     // A slow gateway must not hold up the reply.
     for (const { token } of devices) {
       push.send(token, message).catch((err: unknown) => log.warn({ err }, 'A push alert was not sent'));

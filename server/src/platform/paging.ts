@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@matchmaking/contract';
-import { lt, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from './refusal';
 import type { Work } from './work';
@@ -34,15 +34,23 @@ export function pageFrom<Row>(
 }
 
 /** Pages a newest-first list. `fetch` applies the condition, orders by `seq` descending, and takes `count`. */
-export async function newestFirst<Row extends { seq: number }>(
+export function newestFirst<Row extends { seq: number }>(
   work: Work,
   query: PageQuery,
   seq: Column,
-  fetch: (olderThanCursor: SQL | undefined, count: number) => Promise<Row[]>,
+  fetch: (olderThanCursor: SQL, count: number) => Promise<Row[]>,
 ): Promise<Page<Row>> {
-  const after = readCursor(work, query, z.number());
-  const rows = await fetch(after === undefined ? undefined : lt(seq, after), query.limit + 1);
-  return pageFrom(work, query, rows, (row) => row.seq);
+  return newestBefore(work, query, ({ before, count }) => fetch(sql`${seq} < ${before}::bigint`, count));
+}
+
+/** `newestFirst` for a prepared query, which takes the rows whose `seq` is below `before`. */
+export async function newestBefore<Row extends { seq: number }>(
+  work: Work,
+  query: PageQuery,
+  fetch: (window: { before: number; count: number }) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const before = readCursor(work, query, z.number()) ?? Number.MAX_SAFE_INTEGER;
+  return pageFrom(work, query, await fetch({ before, count: query.limit + 1 }), (row) => row.seq);
 }
 
 /** Pages a list whose order changes as it is used, so that no key marks a place in it. */

@@ -1,5 +1,5 @@
 import type { Person, ProfileAction, ProfileDetail } from '@matchmaking/contract';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { actFor, seesWholeInbox, type Acting } from '../access/acting';
 import { standingOf } from '../access/cards';
 import { interestRefusal, introductionRefusal, requestRefusal, seesPending } from '../access/contact';
@@ -11,7 +11,7 @@ import { conversations } from '../chat/tables';
 import { connectionTo } from '../members/connection';
 import type { MemberWork } from '../members/member';
 import { members } from '../members/tables';
-import { representations } from '../representation/tables';
+import { statement } from '../platform/database/statement';
 import { shownFieldsOf } from './mine';
 
 type Dealings = Pick<ProfileDetail, 'standing' | 'actions' | 'obstacle' | 'introducedBy'>;
@@ -19,21 +19,17 @@ type Dealings = Pick<ProfileDetail, 'standing' | 'actions' | 'obstacle' | 'intro
 const NO_DEALINGS: Dealings = { standing: null, actions: [], obstacle: null, introducedBy: null };
 const named = { userId: members.id, name: members.name };
 
-function representativesOf(work: MemberWork, profileId: string): Promise<ProfileDetail['representatives']> {
-  return work.db
-    .select({ ...named, role: representations.role })
-    .from(representations)
-    .innerJoin(members, eq(members.id, representations.delegateId))
-    .where(
-      and(
-        eq(representations.profileId, profileId),
-        eq(representations.state, 'active'),
-        eq(members.status, 'active'),
-        not(blockBetween(sql`array[${work.member.numberKey}::uuid]`, sql`array[${members.numberKey}]`)),
-      ),
-    )
-    .orderBy(representations.seq);
-}
+const representativesOf = statement<
+  { profileId: string; viewerKey: string },
+  ProfileDetail['representatives'][number]
+>(
+  'representatives_of_profile',
+  ({ profileId, viewerKey }) => sql`
+    select m.id as "userId", m.name, r.role from representations r join members m on m.id = r.delegate_id
+    where r.profile_id = ${profileId} and r.state = 'active' and m.status = 'active'
+      and not ${blockBetween(sql`array[${viewerKey}::uuid]`, sql`array[m.number_key]`)}
+    order by r.seq`,
+);
 
 async function underWay(
   work: MemberWork,
@@ -83,6 +79,6 @@ export async function readProfile(work: MemberWork, id: string, actingId?: strin
     ...(acting ? await dealingsOf(work, acting, profile) : NO_DEALINGS),
     isMine: profile.isMine,
     managedBy: relation === 'self' ? null : { userId: holderId, name: holderName, relation },
-    representatives: await representativesOf(work, id),
+    representatives: await representativesOf(work.db, { profileId: id, viewerKey: work.member.numberKey }),
   };
 }
