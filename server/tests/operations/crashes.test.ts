@@ -1,4 +1,8 @@
 import { expect, test } from 'vitest';
+import { createLog } from '../../src/platform/log';
+import { readSettings } from '../../src/platform/settings';
+import { openStorage } from '../../src/platform/storage';
+import { brokenInvariants } from '../model/invariants/stored';
 import { eventually } from '../support/eventually';
 import { programs } from '../support/programs';
 import { embeddedSettings, ownPostgres, serve } from './rig';
@@ -22,6 +26,9 @@ async function crashRepeatedly(settings, alsoCrash?: (round: number) => Promise<
     await traffic.check(await server.start());
   }
   for (const traffic of rounds) await traffic.check(server);
+  await server.stop('SIGKILL');
+  const { database } = await openStorage(readSettings(settings), createLog('error'));
+  expect(await brokenInvariants(database.db).finally(() => database.close())).toEqual([]);
   const writes = rounds.reduce((sum, traffic) => sum + traffic.acknowledged, 0);
   console.log(`${ROUNDS} rounds, ${writes} acknowledged writes, none lost`);
 }
