@@ -1,8 +1,18 @@
-import { ageOn, firstNameOf, type Counterpart, type ProfileCard, type Standing } from '@matchmaking/contract';
+import {
+  ageOn,
+  firstNameOf,
+  type Counterpart,
+  type ManagedProfile,
+  type ProfileCard,
+  type ProfileDetail,
+  type Standing,
+} from '@matchmaking/contract';
 import type { MemberWork } from '../members/member';
 import type { Work } from '../platform/work';
+import { isBelowMarriageAge } from '../profiles/marriage-age';
 import { seesWholeInbox, type Acting } from './acting';
 import { seesPending } from './contact';
+import type { ProfileFacts } from './facts';
 import type { Sighting } from './sight';
 
 export function cardOf(work: Work, profile: Sighting): ProfileCard {
@@ -45,4 +55,27 @@ function statusOf(work: MemberWork, acting: Acting, other: Sighting): Omit<Stand
 export function standingOf(work: MemberWork, acting: Acting, other: Sighting): Standing {
   const shortlisted = other.myMark === 'shortlist' && seesWholeInbox(acting);
   return { ...statusOf(work, acting, other), shortlisted };
+}
+
+type ShownFields = Pick<ProfileDetail, keyof ProfileDetail & keyof ManagedProfile>;
+
+/** The fields that everyone who sees a profile in full is shown. */
+export function shownFieldsOf(work: Work, profile: ProfileFacts): ShownFields {
+  return {
+    id: profile.id,
+    displayName: profile.displayName,
+    gender: profile.gender,
+    age: ageOn(profile.birthDate, work.today),
+    maritalStatus: profile.maritalStatus,
+    city: profile.city,
+    religion: profile.religion,
+    community: profile.community,
+    motherTongue: profile.motherTongue,
+    education: profile.education,
+    occupation: profile.occupation,
+    heightCm: profile.heightCm,
+    about: profile.about,
+    photoIds: profile.photoIds,
+    belowMarriageAge: isBelowMarriageAge(work, profile),
+  };
 }

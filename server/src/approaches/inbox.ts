@@ -9,7 +9,7 @@ import { only, prepared, statement, type Placeholders, type Statement } from '..
 import { dayInIndia } from '../platform/india-day';
 import { newestBefore } from '../platform/paging';
 import { leftToday } from './daily-limit';
-import { isPending, shownState, stateAt } from './lifecycle';
+import { deadlineOf, isPending, shownState } from './lifecycle';
 import { movesOn, sideOf } from './moves';
 import { approaches, type Approach } from './tables';
 
@@ -83,11 +83,6 @@ const pendingCounts = statement<Reader & { now: Date }, Record<InboxTab, number>
     from approaches where ${isPending(now)} and (profile_a = ${profileId} or profile_b = ${profileId})`;
   },
 );
-
-/** When it is pending, the instant at which it expires. */
-export function deadlineOf(now: Date, row: { state: string; expiresAt: Date }): string | null {
-  return stateAt(now, row) === 'pending' ? row.expiresAt.toISOString() : null;
-}
 
 function present(work: MemberWork, acting: Acting, listed: Listed, other: Sighting | undefined): InboxRow {
   const { approach, carrierName, conversationId } = listed;

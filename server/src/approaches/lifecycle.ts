@@ -35,6 +35,11 @@ export function stateAt<State extends string>(
   return state === 'pending' && expiresAt <= now ? 'expired' : state;
 }
 
+/** When it is pending, the instant at which it expires. */
+export function deadlineOf(now: Date, row: { state: string; expiresAt: Date }): string | null {
+  return stateAt(now, row) === 'pending' ? row.expiresAt.toISOString() : null;
+}
+
 export function isPending(now: Date | Placeholder): SQL {
   return sql`(${eq(approaches.state, 'pending')} and ${gt(approaches.expiresAt, now)})`;
 }

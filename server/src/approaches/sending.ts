@@ -8,7 +8,7 @@ import { brokerRequests } from '../brokers/tables';
 import type { MemberWork } from '../members/member';
 import { alert } from '../members/notify';
 import { invalid, refused } from '../platform/refusal';
-import { consentsOf } from '../profiles/mine';
+import { consentsOf } from '../profiles/consent';
 import { DAILY_LIMIT, leftToday } from './daily-limit';
 import { openApproach, shownState } from './lifecycle';
 

@@ -1,22 +1,14 @@
 import { daysAfter, LIMITS, type api, type RouteReply } from '@matchmaking/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { accountWithNumber } from '../members/lookup';
 import { members } from '../members/tables';
 import { only } from '../platform/database/statement';
 import { forbidden, signedOut, type Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import type { Work } from '../platform/work';
 import { fileAutomaticReport } from '../safety/reports';
 import { useCode } from './codes';
 import { transactOrRefuse } from './committing';
 import { endSession, startSession } from './sessions';
-
-export async function accountOfNumber(
-  work: Work,
-  numberKey: string,
-): Promise<typeof members.$inferSelect | undefined> {
-  const live = and(eq(members.numberKey, numberKey), ne(members.status, 'deleted'));
-  return (await work.db.select().from(members).where(live))[0];
-}
 
 function underReview(): Refusal {
   return forbidden(
@@ -35,7 +27,7 @@ export function signIn(
     const wrongCode = await useCode(work, numberKey, code);
     if (wrongCode) return wrongCode;
 
-    const member = await accountOfNumber(work, numberKey);
+    const member = await accountWithNumber(work, numberKey);
     if (!member) {
       const token = await startSession(work, { scope: 'signup', sealedPhone: services.secrets.seal(phone) });
       return { token, isNew: true, needsBirthDate: false };

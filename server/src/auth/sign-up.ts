@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { isAdult, PLEDGE_VERSION, type api, type RouteReply, type SignUpForm } from '@matchmaking/contract';
 import { lockNumbers } from '../access/locks';
+import { accountWithNumber, type Account } from '../members/lookup';
 import { members } from '../members/tables';
 import { linkNewMember } from '../network/contacts';
 import { only } from '../platform/database/statement';
@@ -12,18 +13,15 @@ import { noteReferredSignUp, referrerByCode } from '../rewards/referrals';
 import { adultsOnly, recentlySaidUnderage, requirePossibleBirthDate, turnAwayMinor } from './adults';
 import { transactOrRefuse } from './committing';
 import { endSession, startSession } from './sessions';
-import { accountOfNumber } from './sign-in';
 
 // No letters or digits that are mistaken for each other when read aloud or typed.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 8;
 
-type NewMember = typeof members.$inferSelect;
-
 async function insertMember(
   work: Work,
   fields: Omit<typeof members.$inferInsert, 'referralCode'>,
-): Promise<NewMember> {
+): Promise<Account> {
   const referralCode = Array.from(
     { length: CODE_LENGTH },
     () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
@@ -37,7 +35,7 @@ async function insertMember(
 }
 
 /** Creates the account of a verified number, for an adult who took the pledge. The caller holds its lock. */
-export async function createMember(work: Work, phone: string, form: SignUpForm): Promise<NewMember> {
+export async function createMember(work: Work, phone: string, form: SignUpForm): Promise<Account> {
   if (!isAdult(form.birthDate, work.today)) throw adultsOnly();
   if (form.pledgeVersion !== PLEDGE_VERSION) {
     throw invalid('pledgeVersion', 'The marriage-only pledge has changed. Update the app and read it again.');
@@ -73,7 +71,7 @@ export function signUp(
     const phone = services.secrets.open(sealedPhone);
     const numberKey = services.secrets.keyOfPhone(phone);
     await lockNumbers(work, [numberKey]);
-    if (await accountOfNumber(work, numberKey)) return signedOut();
+    if (await accountWithNumber(work, numberKey)) return signedOut();
 
     if (await recentlySaidUnderage(work, numberKey)) return adultsOnly();
     if (!isAdult(form.birthDate, work.today)) {

@@ -12,8 +12,7 @@ import {
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { counterpartOf } from '../access/cards';
 import { examine } from '../access/sight';
-import { deadlineOf } from '../approaches/inbox';
-import { isPending, shownState } from '../approaches/lifecycle';
+import { deadlineOf, isPending, shownState } from '../approaches/lifecycle';
 import { approaches } from '../approaches/tables';
 import { conversations } from '../chat/tables';
 import type { MemberWork } from '../members/member';

@@ -12,6 +12,7 @@ import { lockProfiles } from '../access/locks';
 import { see } from '../access/sight';
 import { stateAt } from '../approaches/lifecycle';
 import { sendApproach } from '../approaches/sending';
+import { numberKeysOf } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { alert } from '../members/notify';
 import { members } from '../members/tables';
@@ -58,14 +59,10 @@ async function engageBroker(work: MemberWork, client: Acting, brokerId: string):
 
 export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promise<Changed> {
   const { profileId, targetProfileId: targetId, brokerUserId: brokerId } = form;
-  const brokerKeys = await work.db
-    .select({ key: members.numberKey })
-    .from(members)
-    .where(eq(members.id, brokerId));
   await lockProfiles(
     work,
     [profileId, targetId],
-    [work.member.numberKey, ...brokerKeys.map(({ key }) => key)],
+    [work.member.numberKey, ...(await numberKeysOf(work, brokerId))],
   );
 
   const client = await actFor(work, profileId, 'sendInterest');

@@ -2,7 +2,8 @@ import { api } from '@matchmaking/contract';
 import { bind, type Binding } from '../platform/http/binding';
 import { readBrokerCard } from './card';
 import { listCarried, listClients, summariseBrokering } from './dashboard';
-import { disableBroker, enableBroker, listProfileBrokers } from './disabling';
+import { disableBroker, enableBroker } from './disabling';
+import { listProfileBrokers } from './profile-brokers';
 import { listSentRequests, listWaitingRequests } from './request-lists';
 import { askBroker, declineBrokerRequest, vouchForRequest, withdrawBrokerRequest } from './requests';
 

@@ -1,4 +1,4 @@
-import { ageOn, LIMITS } from '@matchmaking/contract';
+import { LIMITS } from '@matchmaking/contract';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { ProfileFacts } from '../access/facts';
 import { lockProfiles } from '../access/locks';
@@ -8,6 +8,7 @@ import type { MemberWork } from '../members/member';
 import { alert, tell, tellTeams } from '../members/notify';
 import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import { isBelowMarriageAge } from '../profiles/marriage-age';
 import { profiles } from '../profiles/tables';
 import { rewardMatch } from '../rewards/match-points';
 import { ownThread, threadClosed, type OwnThread } from './sides';
@@ -23,7 +24,7 @@ async function lockedThread(work: MemberWork, id: string): Promise<OwnThread> {
 }
 
 function obstacleTo(work: Work, profile: ProfileFacts): string | undefined {
-  if (profile.gender === 'male' && ageOn(profile.birthDate, work.today) < LIMITS.maleMarriageAge) {
+  if (isBelowMarriageAge(work, profile)) {
     return `In India a man may marry at ${LIMITS.maleMarriageAge}, so this profile cannot confirm a match before then.`;
   }
   if (profile.onHold) return 'A moderator is checking this profile. It cannot confirm a match until then.';

@@ -3,13 +3,14 @@ import { eq, sql } from 'drizzle-orm';
 import { lockNumbers } from '../access/locks';
 import { closeCarriedBy } from '../approaches/lifecycle';
 import { only } from '../platform/database/statement';
+import { accountOf, type Account } from './lookup';
 import type { MemberWork } from './member';
 import { tell } from './notify';
 import { members } from './tables';
 
 const ALL_ALERTS = { approaches: true, messages: true, requests: true, rewards: true };
 
-function present({ services }: MemberWork, account: typeof members.$inferSelect): Me {
+function present({ services }: MemberWork, account: Account): Me {
   return {
     userId: account.id,
     name: account.name,
@@ -27,7 +28,7 @@ function present({ services }: MemberWork, account: typeof members.$inferSelect)
 }
 
 export async function readAccount(work: MemberWork): Promise<Me> {
-  return present(work, only(await work.db.select().from(members).where(eq(members.id, work.member.id))));
+  return present(work, await accountOf(work, work.member.id));
 }
 
 export async function updateAccount(

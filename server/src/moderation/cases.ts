@@ -3,13 +3,13 @@ import { and, arrayContains, desc, eq, inArray, notExists, or, sql, type SQL } f
 import { alias } from 'drizzle-orm/pg-core';
 import { conversations } from '../chat/tables';
 import { writtenBy } from '../chat/sides';
+import type { Account } from '../members/lookup';
 import { members } from '../members/tables';
 import { notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { profiles, type ProfileRow } from '../profiles/tables';
 import { pointsEntries, type PointsEntry } from '../rewards/tables';
 import { reportEvidence, reports, type Report } from '../safety/reports/tables';
-import type { Account } from '../safety/standing';
 
 export interface ReportLine extends Report {
   memberName: string | null;

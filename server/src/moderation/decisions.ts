@@ -3,6 +3,7 @@ import { birthDate, birthDateFault, id, isAdult, LIMITS } from '@matchmaking/con
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { lockProfiles } from '../access/locks';
+import { accountOf, lockAccount, type Account } from '../members/lookup';
 import { tell, tellTeams } from '../members/notify';
 import { members } from '../members/tables';
 import { invalid, refused } from '../platform/refusal';
@@ -13,7 +14,7 @@ import { reverseEntry } from '../rewards/ledger';
 import { resumeRedemptions } from '../rewards/redemptions';
 import { deleteAccount } from '../safety/deletion';
 import { reports, type Report } from '../safety/reports/tables';
-import { accountOf, lockAccount, reinstate, suspend, type Account } from '../safety/standing';
+import { reinstate, suspend } from '../safety/standing';
 import { audit, type StaffWork } from './audit';
 import { reportById, reportedProfile, reversibleAwards } from './cases';
 

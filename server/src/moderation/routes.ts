@@ -1,11 +1,11 @@
 import { id, line, phoneNumber, wholeNumber, type GiftCard } from '@matchmaking/contract';
 import { eq, ne } from 'drizzle-orm';
 import { z } from 'zod';
+import { accountOf, accountWithNumber } from '../members/lookup';
 import { refused } from '../platform/refusal';
 import { addGiftCard, listStock, loadCodes, offerGiftCard } from '../rewards/catalogue';
 import { balanceOf } from '../rewards/ledger';
 import { reports } from '../safety/reports/tables';
-import { accountOf, accountWithNumber } from '../safety/standing';
 import { audit, auditLines, type StaffWork } from './audit';
 import {
   evidenceOf,

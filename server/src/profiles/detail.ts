@@ -1,7 +1,7 @@
 import type { Person, ProfileAction, ProfileDetail } from '@matchmaking/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { actFor, seesWholeInbox, type Acting } from '../access/acting';
-import { standingOf } from '../access/cards';
+import { shownFieldsOf, standingOf } from '../access/cards';
 import { interestRefusal, introductionRefusal, requestRefusal, seesPending } from '../access/contact';
 import { blockBetween } from '../access/predicates';
 import { see, type Sighting } from '../access/sight';
@@ -12,7 +12,6 @@ import { connectionTo } from '../members/connection';
 import type { MemberWork } from '../members/member';
 import { members } from '../members/tables';
 import { statement } from '../platform/database/statement';
-import { shownFieldsOf } from './mine';
 
 type Dealings = Pick<ProfileDetail, 'standing' | 'actions' | 'obstacle' | 'introducedBy'>;
 

@@ -1,73 +1,11 @@
-import {
-  ageOn,
-  LIMITS,
-  type Consent,
-  type ManagedProfile,
-  type MyProfile,
-  type Page,
-  type ProfileDetail,
-  type SearchQuery,
-} from '@matchmaking/contract';
-import { inArray, sql } from 'drizzle-orm';
+import type { Consent, ManagedProfile, MyProfile, Page, SearchQuery } from '@matchmaking/contract';
+import { sql } from 'drizzle-orm';
 import { actFor, actingFor, type Acting } from '../access/acting';
-import type { ProfileFacts } from '../access/facts';
+import { shownFieldsOf } from '../access/cards';
 import type { MemberWork } from '../members/member';
-import { keepShown, linkedContacts } from '../network/shown-contacts';
 import { statement } from '../platform/database/statement';
 import { byOffset } from '../platform/paging';
-import type { Work } from '../platform/work';
-import { claims } from '../representation/tables';
-
-type ShownFields = Pick<ProfileDetail, keyof ProfileDetail & keyof ManagedProfile>;
-
-/** The fields that everyone who sees a profile in full is shown. */
-export function shownFieldsOf(work: Work, profile: ProfileFacts): ShownFields {
-  const age = ageOn(profile.birthDate, work.today);
-  return {
-    id: profile.id,
-    displayName: profile.displayName,
-    gender: profile.gender,
-    age,
-    maritalStatus: profile.maritalStatus,
-    city: profile.city,
-    religion: profile.religion,
-    community: profile.community,
-    motherTongue: profile.motherTongue,
-    education: profile.education,
-    occupation: profile.occupation,
-    heightCm: profile.heightCm,
-    about: profile.about,
-    photoIds: profile.photoIds,
-    belowMarriageAge: profile.gender === 'male' && age < LIMITS.maleMarriageAge,
-  };
-}
-
-/**
- * That a profile waits for its subject would show that their number is a member's. So its creator is
- * told only when they can already see that member, or once that member has come forward with a claim.
- */
-export async function consentsOf(
-  work: MemberWork,
-  profiles: ProfileFacts[],
-): Promise<(id: string) => Consent> {
-  const consents = new Map<string, Consent>();
-  for (const { id, relation, holderId } of profiles) {
-    if (relation === 'self') consents.set(id, holderId === work.member.id ? 'own' : 'approved');
-  }
-  const waiting = profiles.filter(
-    ({ awaitsSubject, holderId }) => awaitsSubject && holderId === work.member.id,
-  );
-  if (waiting.length > 0) {
-    const subjectKeys = new Set(waiting.map(({ subjectKey }) => subjectKey));
-    const subjects = (await linkedContacts(work)).filter(({ numberKey }) => subjectKeys.has(numberKey));
-    const shownKeys = new Set((await keepShown(work, subjects)).map(({ numberKey }) => numberKey));
-    for (const { id, subjectKey } of waiting) if (shownKeys.has(subjectKey)) consents.set(id, 'waiting');
-    const ids = waiting.map(({ id }) => id);
-    const claimed = await work.db.select().from(claims).where(inArray(claims.profileId, ids));
-    for (const { profileId } of claimed) consents.set(profileId, 'claimed');
-  }
-  return (id) => consents.get(id) ?? 'managed';
-}
+import { consentsOf } from './consent';
 
 function summaryOf(profile: Acting, consent: Consent): MyProfile {
   const { id, displayName, relation, state, role, actsAsBroker, powers } = profile;

@@ -2,8 +2,8 @@ import type { DelegateRole, NewProfile } from '@matchmaking/contract';
 import { and, eq } from 'drizzle-orm';
 import { brokerDisabled } from '../access/contact';
 import { recentlySaidUnderage, requireAdult } from '../auth/adults';
-import { accountOfNumber } from '../auth/sign-in';
 import { disabledBrokers } from '../brokers/tables';
+import { accountWithNumber } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { invalid } from '../platform/refusal';
 import { admitNewClient, askSubject } from '../representation/granting';
@@ -49,7 +49,7 @@ export async function vetOtherSubject(
   if ((await db.$count(disabledBrokers, disabling)) > 0) throw brokerDisabled();
   await admitNewClient(work, role);
 
-  const account = await accountOfNumber(work, subjectKey);
+  const account = await accountWithNumber(work, subjectKey);
   if (account) await askSubject(work, account);
   const held = await db.$count(profiles, and(eq(profiles.subjectKey, subjectKey), eq(profiles.onHold, true)));
   return { isMember: !!account, isDoubted: held > 0 || (await recentlySaidUnderage(work, subjectKey)) };

@@ -1,6 +1,7 @@
 import { TOPICS, type api, type RouteReply } from '@matchmaking/contract';
 import { and, eq, ne, notInArray, sql } from 'drizzle-orm';
 import { actFor } from '../access/acting';
+import { isBlockedWith } from '../access/blocked';
 import type { ProfileFacts } from '../access/facts';
 import { lockProfiles } from '../access/locks';
 import { examine } from '../access/sight';
@@ -17,7 +18,6 @@ import { retireProfiles } from '../profiles/removal';
 import { profiles } from '../profiles/tables';
 import { payReferral } from '../rewards/referrals';
 import { revokeRepresentations } from './ending';
-import { isBlockedWith } from './granting';
 import { claims, representations } from './tables';
 
 type ClaimReply = RouteReply<typeof api.claimProfile>;

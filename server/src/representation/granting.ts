@@ -1,12 +1,13 @@
 import { LIMITS, TOPICS, type DelegateRole } from '@matchmaking/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { brokerModeIsOff } from '../access/acting';
+import { isBlockedWith } from '../access/blocked';
 import { blockBetween, hasDisabled } from '../access/predicates';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
 import { members } from '../members/tables';
 import { spend } from '../platform/allowance';
-import { only, statement } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import { dayInIndia } from '../platform/india-day';
 import { notFound, refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -28,16 +29,6 @@ export async function admitNewClient(work: MemberWork, role: DelegateRole): Prom
   if (!(await spend(work, { bucket: `clients of ${id}`, limit, until: dayInIndia(work).end }))) {
     throw refused('daily_limit', `You can take on ${limit} people a day. Please continue tomorrow.`);
   }
-}
-
-const blockedPair = statement<{ one: string; other: string }, { blocked: boolean }>(
-  'blocked_pair',
-  ({ one, other }) =>
-    sql`select ${blockBetween(sql`array[${one}::uuid]`, sql`array[${other}::uuid]`)} as blocked`,
-);
-
-export async function isBlockedWith(work: MemberWork, numberKey: string): Promise<boolean> {
-  return only(await blockedPair(work.db, { one: work.member.numberKey, other: numberKey })).blocked;
 }
 
 /** Tells a member that the signed-in one waits for their consent, unless a block is in the way. */

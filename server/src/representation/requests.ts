@@ -1,23 +1,18 @@
 import { TOPICS, type DelegateRole, type RepresentationState } from '@matchmaking/contract';
 import { and, eq } from 'drizzle-orm';
 import { actFor, actingFor } from '../access/acting';
+import { isBlockedWith } from '../access/blocked';
 import { lockNumbers, lockProfiles } from '../access/locks';
 import { requireAdult } from '../auth/adults';
-import { accountOfNumber } from '../auth/sign-in';
 import { disabledBrokers } from '../brokers/tables';
+import { accountWithNumber } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
 import { members } from '../members/tables';
 import { only } from '../platform/database/statement';
 import { forbidden, invalid, notFound, refused } from '../platform/refusal';
 import { revokeRepresentations } from './ending';
-import {
-  admitNewClient,
-  askSubject,
-  grantRepresentation,
-  isBlockedWith,
-  requireEligibleDelegate,
-} from './granting';
+import { admitNewClient, askSubject, grantRepresentation, requireEligibleDelegate } from './granting';
 import { representations } from './tables';
 
 type Representation = typeof representations.$inferSelect;
@@ -51,7 +46,7 @@ export async function requestRepresentation(
   await lockNumbers(work, [member.numberKey, askedKey]);
   await admitNewClient(work, role);
 
-  const account = await accountOfNumber(work, askedKey);
+  const account = await accountWithNumber(work, askedKey);
   const silenced =
     (await isBlockedWith(work, askedKey)) || (!!account && (await hasTurnedMeOff(work, account)));
   const mine = { delegateId: member.id, askedKey, state: 'requested' } as const;
@@ -146,7 +141,7 @@ export async function endRepresentation(work: MemberWork, id: string): Promise<C
   const row = await lockRepresentation(work, id);
   const side = await sideOf(work, row);
   if (row.state === 'requested') {
-    const asked = row.askedKey && !row.silenced ? await accountOfNumber(work, row.askedKey) : undefined;
+    const asked = row.askedKey && !row.silenced ? await accountWithNumber(work, row.askedKey) : undefined;
     tell(work, [asked?.id], ['representation', 'me']);
     return closeRequest(work, row, side === 'delegate' ? 'revoked' : 'declined');
   }

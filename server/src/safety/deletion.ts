@@ -4,6 +4,7 @@ import { approaches } from '../approaches/tables';
 import { brokerRequests } from '../brokers/tables';
 import { writtenBy } from '../chat/sides';
 import { conversations, messages } from '../chat/tables';
+import type { Account } from '../members/lookup';
 import { tell } from '../members/notify';
 import { members } from '../members/tables';
 import { eraseContacts } from '../network/contacts';
@@ -11,7 +12,7 @@ import type { Work } from '../platform/work';
 import { retireProfiles } from '../profiles/removal';
 import { profiles } from '../profiles/tables';
 import { claims, representations } from '../representation/tables';
-import { withdrawFromNetwork, type Account } from './standing';
+import { withdrawFromNetwork } from './standing';
 import { blocks } from './tables';
 
 /** Takes the member's words and name out of every list that someone else reads. */

@@ -5,6 +5,7 @@ import { declines } from '../approaches/tables';
 import { signInCodes } from '../auth/tables';
 import { disabledBrokers } from '../brokers/tables';
 import { conversations } from '../chat/tables';
+import { lockAccount, type Account } from '../members/lookup';
 import { members } from '../members/tables';
 import type { Services } from '../platform/services';
 import { reading, transact, type Work } from '../platform/work';
@@ -13,7 +14,6 @@ import { profiles, type ProfileRow } from '../profiles/tables';
 import { representations } from '../representation/tables';
 import { invites } from '../rewards/tables';
 import { reportEvidence, reports } from './reports/tables';
-import { lockAccount, type Account } from './standing';
 
 /**
  * Waiting lets moderators settle open reports, and keeps deleting and rejoining from undoing a decline.

@@ -1,8 +1,8 @@
 import { api } from '@matchmaking/contract';
+import { lockAccount } from '../members/lookup';
 import { bind, type Binding } from '../platform/http/binding';
 import { deleteAccount } from './deletion';
 import { fileReport } from './reports';
-import { lockAccount } from './standing';
 
 export const safetyBindings: Binding[] = [
   bind(api.report, (work, { body }) => fileReport(work, body)),

@@ -1,41 +1,18 @@
 // A member's standing: active, suspended or deleted. Callers hold the lock of the account they pass.
-import { and, eq, ne, notInArray } from 'drizzle-orm';
-import { lockNumbers } from '../access/locks';
+import { and, eq, notInArray } from 'drizzle-orm';
 import { closeCarriedBy, closeDealingsOf } from '../approaches/lifecycle';
 import { endSessions } from '../auth/sessions';
 import { writtenBy } from '../chat/sides';
 import { closeConversations } from '../chat/threads';
+import { accountWithNumber, type Account } from '../members/lookup';
 import { tellTeams } from '../members/notify';
 import { members } from '../members/tables';
-import { notFound, refused } from '../platform/refusal';
+import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { profiles } from '../profiles/tables';
 import { revokeRepresentations, silenceRequests } from '../representation/ending';
 import { representations } from '../representation/tables';
 import { resumeRedemptions } from '../rewards/redemptions';
-
-export type Account = typeof members.$inferSelect;
-
-export async function accountOf(work: Work, memberId: string): Promise<Account> {
-  const [account] = await work.db.select().from(members).where(eq(members.id, memberId));
-  if (!account) throw notFound();
-  return account;
-}
-
-/** The account that has the number now, suspended or not. */
-export async function accountWithNumber(work: Work, numberKey: string): Promise<Account | undefined> {
-  const [account] = await work.db
-    .select()
-    .from(members)
-    .where(and(eq(members.numberKey, numberKey), ne(members.status, 'deleted')));
-  return account;
-}
-
-/** Takes the member's lock, which covers every profile they hold, and reads the account under it. */
-export async function lockAccount(work: Work, memberId: string): Promise<Account> {
-  await lockNumbers(work, [(await accountOf(work, memberId)).numberKey]);
-  return accountOf(work, memberId);
-}
 
 /** Signs the member out everywhere and ends all that they have under way with others. */
 export async function withdrawFromNetwork(work: Work, memberId: string): Promise<void> {

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { api, type Route } from '@matchmaking/contract';
-import { addStaff } from '../../src/moderation/staff';
+import { Moderator } from '../moderation/moderator';
 import { bornAgo, World, type MemberSocket, type Person } from '../support';
 import type { Dice } from './dice';
 import { factsAt, type Facts, type Member } from './facts';
-import { Moderator } from './moderator';
 import { readTables, type Tables } from './tables';
 import { uniqueWord } from './words';
 
@@ -38,7 +37,6 @@ export class Stage {
   /** As they stood after the last step. */
   facts!: Facts;
   #tables!: Tables;
-  #staffPassword = '';
   #moderator?: { browser: Moderator; since: Date };
 
   constructor(readonly dice: Dice) {}
@@ -46,7 +44,6 @@ export class Stage {
   async start() {
     Object.assign(this.world.clock, { now: () => this.now });
     await this.world.start();
-    this.#staffPassword = await addStaff(this.world.services, 'moderator');
     this.people = Array.from({ length: PEOPLE }, (_, place) =>
       Object.assign(this.world.person(uniqueWord('Person')), {
         birthDate: bornAgo(19 + place, place, START),
@@ -106,11 +103,13 @@ export class Stage {
     return this.sockets.get(member.id) as MemberSocket;
   }
 
-  async moderator() {
+  /** Submits one of the console's forms. */
+  async moderate(path: string, fields: Record<string, string>): Promise<Outcome> {
     if (!this.#moderator || +this.now - +this.#moderator.since > 11 * 3_600_000) {
-      this.#moderator = { browser: await Moderator.signIn(this.world, this.#staffPassword), since: this.now };
+      this.#moderator = { browser: await Moderator.signedIn(this.world), since: this.now };
     }
-    return this.#moderator.browser;
+    const { status, headers, error = '' } = await this.#moderator.browser.submit(path, fields);
+    return { ok: !!headers.get('location')?.includes('done='), status, text: error };
   }
 
   /** Sends a write as the app does, with an idempotency key. */

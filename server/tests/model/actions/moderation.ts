@@ -9,17 +9,13 @@ type Report = Facts['reports'][number];
 
 const onReports = ({ facts }: Stage) => facts.reports.map((report) => ({ report }));
 
-async function decide(stage: Stage, path: string, fields: Record<string, string>) {
-  return (await stage.moderator()).submit(path, fields);
-}
-
 const notDismissed = ({ report }: { report: Report }) => ({ notDismissed: report.state !== 'dismissed' });
 
 const dismissReport = action({
   weight: 2,
   options: onReports,
   needs: ({ report }) => ({ isOpen: report.state === 'open' }),
-  act: ({ report }, stage) => decide(stage, `/reports/${report.id}`, { action: 'dismiss' }),
+  act: ({ report }, stage) => stage.moderate(`/reports/${report.id}`, { action: 'dismiss' }),
   ensures: ({ report }, after) =>
     expect(after.reports.find(({ id }) => id === report.id)?.state).toBe('dismissed'),
 });
@@ -28,7 +24,7 @@ const removeReportedProfile = action({
   weight: 1,
   options: (stage) => onReports(stage).filter(({ report }) => report.profileId),
   needs: notDismissed,
-  act: ({ report }, stage) => decide(stage, `/reports/${report.id}`, { action: 'remove_profile' }),
+  act: ({ report }, stage) => stage.moderate(`/reports/${report.id}`, { action: 'remove_profile' }),
   ensures: ({ report }, after) => expect(after.profile(report.profileId).state).toBe('removed'),
 });
 
@@ -46,7 +42,7 @@ const reversePoints = action({
     notYetReversed: !ledger.some(({ ref }) => ref === option.entry.id),
   }),
   act: ({ report, entry }, stage) =>
-    decide(stage, `/reports/${report.id}`, { action: 'reverse_points', entryId: entry.id }),
+    stage.moderate(`/reports/${report.id}`, { action: 'reverse_points', entryId: entry.id }),
   ensures: ({ entry }, after) =>
     expect(after.ledger).toContainEqual(expect.objectContaining({ ref: entry.id, delta: -500 })),
 });
@@ -59,7 +55,7 @@ const suspend = action({
       .filter(({ member }) => member?.isActive),
   needs: notDismissed,
   async act({ report, member }, stage) {
-    const outcome = await decide(stage, `/reports/${report.id}`, { action: 'suspend' });
+    const outcome = await stage.moderate(`/reports/${report.id}`, { action: 'suspend' });
     if (outcome.ok) await expectSignedOut(stage, member);
     return outcome;
   },
@@ -71,7 +67,7 @@ const reinstate = action({
   options: ({ facts }) => facts.members.filter(({ deletedAt }) => !deletedAt).map((member) => ({ member })),
   needs: ({ member }) => ({ isSuspended: member.status === 'suspended' }),
   async act({ member }, stage) {
-    const outcome = await decide(stage, `/members/${member.id}`, { action: 'reinstate' });
+    const outcome = await stage.moderate(`/members/${member.id}`, { action: 'reinstate' });
     if (outcome.ok) await stage.signInAgain(member);
     return outcome;
   },
@@ -91,7 +87,7 @@ const correctBirthDate = action({
     }),
   needs: ({ isAdult }) => ({ isAdult }),
   act: ({ member, birthDate }, stage) =>
-    decide(stage, `/members/${member.id}`, { action: 'correct_birth_date', birthDate }),
+    stage.moderate(`/members/${member.id}`, { action: 'correct_birth_date', birthDate }),
   ensures: ({ member, birthDate }, after) => expect(after.member(member.id).birthDate).toBe(birthDate),
 });
 

@@ -7,8 +7,8 @@ import { action, byEveryone } from './action';
 const addGiftCard = action({
   weight: 2,
   options: ({ facts }) => (facts.giftCards.length < 2 ? [{ place: facts.giftCards.length }] : []),
-  act: async ({ place }, stage) =>
-    (await stage.moderator()).submit('/gift-cards', {
+  act: ({ place }, stage) =>
+    stage.moderate('/gift-cards', {
       action: 'add_gift_card',
       brand: `Brand ${place}`,
       valueInr: '100',
@@ -19,8 +19,8 @@ const addGiftCard = action({
 const loadCode = action({
   weight: 1,
   options: ({ facts }) => facts.giftCards.map((card) => ({ card })),
-  act: async ({ card }, stage) =>
-    (await stage.moderator()).submit('/gift-cards', {
+  act: ({ card }, stage) =>
+    stage.moderate('/gift-cards', {
       action: 'load_codes',
       cardId: card.id,
       codes: uniqueWord('CODE'),
