@@ -24,9 +24,9 @@ export class ThirdRing {
   #linkCounts: Int32Array = new Int32Array(0);
   /** By node, and all 0 between calls. Each is doubled, with the low bit for "reached". */
   #scores: Int32Array = new Int32Array(0);
-  #reached: Int32Array = new Int32Array(0);
-  /** Scratch: one row's sought members, and later the score of each reached member, or -1 for a nearer one. */
-  #row: Int32Array = new Int32Array(0);
+  // By step of a spread: whom it reached, and what it added. Later, that member's whole score, or -1.
+  #targets: Int32Array = new Int32Array(0);
+  #amounts: Int32Array = new Int32Array(0);
 
   constructor(
     readonly rings: Rings,
@@ -106,44 +106,45 @@ export class ThirdRing {
     if (onlyUnscored ? score === 0 : score >= 0) podium.offer(slot, score);
   }
 
-  /** Adds each share to the scores of those links who hold what is sought. Returns how many it reached. */
+  /** Adds each share to the scores of those links who hold what is sought. Returns how many steps it took. */
   #spread({ holders }: Sieve, withIdle: boolean): number {
     const { rings } = this;
     const { nodeAt, links } = rings;
     const { pool, start } = links;
     const [shares, linkCounts] = [this.#shares, this.#linkCounts];
     const scores = (this.#scores = grown(this.#scores, links.size));
-    const reached = (this.#reached = grown(this.#reached, links.size + 1));
-    const row = (this.#row = grown(this.#row, links.size + 1));
-    let count = 0;
+    // Each spread follows at most the budget for those with a share, and again for those without.
+    const targets = (this.#targets = grown(this.#targets, 2 * this.budget + 1));
+    const amounts = (this.#amounts = grown(this.#amounts, targets.length));
+
+    // Neither loop branches on a member: who is sought, and who is new, are too random to predict.
+    let steps = 0;
     for (let place = rings.secondStart, end = rings.widen(); place < end; place++) {
       const doubled = shares[place]! << 1;
       if (doubled === 0 && !withIdle) continue;
-      // Neither loop branches on a member: who is sought, and who is new, are too random to predict.
-      let sought = 0;
       for (let at = start[nodeAt[place]!]!, stop = at + linkCounts[place]!; at < stop; at++) {
         const node = pool[at]! >> TIE_SHIFT;
-        row[sought] = node;
-        sought += bitOf(holders, node);
-      }
-      for (let at = 0; at < sought; at++) {
-        const node = row[at]!;
-        const score = scores[node]!;
-        reached[count] = node;
-        count += ~score & 1;
-        scores[node] = (score + doubled) | 1;
+        targets[steps] = node;
+        amounts[steps] = doubled;
+        steps += bitOf(holders, node);
       }
     }
-    return count;
+    // One long loop, so that its trips to memory overlap.
+    for (let step = 0; step < steps; step++) {
+      const node = targets[step]!;
+      scores[node] = (scores[node]! + amounts[step]!) | 1;
+    }
+    return steps;
   }
 
   #offerReached(podium: Podium, count: number, ceiling: number): void {
     const { near } = this.rings;
-    const [scores, reached, scoreAt] = [this.#scores, this.#reached, this.#row];
+    const [scores, reached, scoreAt] = [this.#scores, this.#targets, this.#amounts];
     let best = 0;
     for (let at = 0; at < count; at++) {
       const node = reached[at]!;
-      const score = (scoreAt[at] = (scores[node]! >>> 1) | (0 - bitOf(near, node)));
+      // Clearing a score as it is read leaves -1 for that member's later steps, as for anyone nearer.
+      const score = (scoreAt[at] = ((scores[node]! - 1) >> 1) | (0 - bitOf(near, node)));
       scores[node] = 0;
       if (score > best && score <= ceiling) best = score;
     }
