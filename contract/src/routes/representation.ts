@@ -57,7 +57,8 @@ export const representationRoutes = {
   representations: {
     method: 'GET',
     path: '/representations',
-    summary: 'The representations that involve the member, newest first',
+    summary:
+      'The representations that involve the member, newest first. Without `direction`, a profile made for them is a request too',
     query: pageQuery.extend({
       direction: representationRow.shape.direction.optional(),
       state: representationState.optional(),
@@ -68,7 +69,7 @@ export const representationRoutes = {
   approveRepresentation: {
     ...changed,
     path: '/representations/:id/approve',
-    summary: 'Approve a request, for one of the profiles that the member holds',
+    summary: 'Approve a request, for a profile that the member holds or that was made for them',
     params: byId,
     body: z.object({ profileId: id }),
   },

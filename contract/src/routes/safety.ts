@@ -76,7 +76,8 @@ export const safetyRoutes = {
   report: {
     method: 'POST',
     path: '/reports',
-    summary: 'Report a profile or a member to the moderators',
+    summary:
+      'Report a profile or a member to the moderators. The reply is the same whether or not they can be seen',
     body: newReport,
     reply: z.object({ id: z.string() }),
   },

@@ -48,7 +48,8 @@ function statusOf(work: MemberWork, acting: Acting, other: Sighting): Omit<Stand
   }
   if (request && (wholeInbox || request.brokerId === work.member.id))
     return { status: 'asked', refId: request.id };
-  return { status: pending || conversationId || other.declinedMe ? 'resting' : 'none', refId: null };
+  const isResting = pending || conversationId || (other.declinedOpenly && wholeInbox);
+  return { status: isResting ? 'resting' : 'none', refId: null };
 }
 
 /** `other` must have been examined with `acting`. */

@@ -1,16 +1,15 @@
 import { LIMITS, type ApproachKind, type Power, type Seeking, type Gender } from '@matchmaking/contract';
 import type { MemberWork } from '../members/member';
-import { only } from '../platform/database/statement';
 import { forbidden, notFound, refused, type Refusal } from '../platform/refusal';
 import { actingFor, powerRefusal, seesWholeInbox, type Acting } from './acting';
-import { pastTies } from './dealings';
+import { hasPastTies } from './dealings';
 import { examine, type Sighting } from './sight';
 
 export function brokerDisabled(): Refusal {
   return forbidden('broker_disabled', 'This member has turned off introductions from you.');
 }
 
-export function seeks(seeking: Seeking, gender: Gender): boolean {
+function seeks(seeking: Seeking, gender: Gender): boolean {
   return seeking === 'anyone' || seeking === gender;
 }
 
@@ -61,7 +60,7 @@ function pairRefusal(work: MemberWork, from: Acting, to: Sighting): Refusal | un
   }
   if (!to.declinedMe) return undefined;
   const message = `After a decline, the same profile cannot be approached for ${LIMITS.declineRestDays} days.`;
-  return seesWholeInbox(from) ? refused('resting', message) : unavailable();
+  return to.declinedOpenly && seesWholeInbox(from) ? refused('resting', message) : unavailable();
 }
 
 function sameHolderRefusal(from: Acting, to: Sighting): Refusal | undefined {
@@ -128,11 +127,7 @@ export function requestRefusal(work: MemberWork, from: Acting, to: Sighting): Re
 async function knownToSender(work: MemberWork, profile: Sighting | undefined): Promise<Sighting> {
   if (!profile || profile.blocksViewer || profile.blocksActing || !profile.holderActive) throw notFound();
   if (profile.sight !== 'none') return profile;
-  if (!profile.disabledViewer) throw notFound();
-  const { represented, met } = only(
-    await pastTies(work.db, { viewerId: work.member.id, profileId: profile.id }),
-  );
-  throw represented || met ? brokerDisabled() : notFound();
+  throw profile.disabledViewer && (await hasPastTies(work, profile.id)) ? brokerDisabled() : notFound();
 }
 
 /** The one policy on who may approach whom. Refuses what is not visible, then a disabled broker, then the rest. */

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { anyOf, statement } from '../platform/database/statement';
+import type { MemberWork } from '../members/member';
+import { anyOf, only, statement } from '../platform/database/statement';
 
 /** A pending or accepted approach between a profile and one whose inbox the viewer may see it in. */
 export interface Dealing {
@@ -34,20 +35,33 @@ export const dealingsWith = statement<{ viewerId: string; ids: readonly string[]
   },
 );
 
-/** The viewer once held a representation of the profile, or had an approach with it in their inbox. */
-export const pastTies = statement<
-  { viewerId: string; profileId: string },
-  { represented: boolean; met: boolean }
->(
+const pastTies = statement<{ viewerId: string; profileId: string }, { tied: boolean }>(
   'past_ties',
   ({ viewerId, profileId }) => sql`
-    select
-      exists (
-        select from representations where profile_id = ${profileId} and delegate_id = ${viewerId}
-      ) as represented,
-      exists (
-        select from approaches a
-        join profiles mine on mine.id = case when a.profile_a = ${profileId} then a.profile_b else a.profile_a end
-        where ${profileId} in (a.profile_a, a.profile_b) and ${viewerId} in (mine.holder_id, a.carrier_id)
-      ) as met`,
+    select exists (
+      select from representations where profile_id = ${profileId} and delegate_id = ${viewerId}
+    ) or exists (
+      select from approaches a
+      join profiles mine on mine.id = case when a.profile_a = ${profileId} then a.profile_b else a.profile_a end
+      where ${profileId} in (a.profile_a, a.profile_b) and ${viewerId} in (mine.holder_id, a.carrier_id)
+    ) or exists (
+      select from conversations where ${profileId} in (profile_a, profile_b) and ${viewerId} in (member_a, member_b)
+    ) as tied`,
+);
+
+/** The member once represented the profile, had an approach with it in their inbox, or chatted with it. */
+export async function hasPastTies(work: MemberWork, profileId: string): Promise<boolean> {
+  return only(await pastTies(work.db, { viewerId: work.member.id, profileId })).tied;
+}
+
+/** Those of the profiles that declined an interest from this holder's profiles of this subject. */
+export const openDeclines = statement<
+  { holderId: string; subjectKey: string; ids: readonly string[]; since: Date },
+  { id: string }
+>(
+  'open_declines',
+  ({ holderId, subjectKey, ids, since }) => sql`
+    select a.profile_b as id from profiles p join approaches a on a.profile_a = p.id
+    where p.holder_id = ${holderId} and p.subject_key = ${subjectKey} and a.profile_b = any(${ids})
+      and a.kind = 'interest' and a.state = 'declined' and a.settled_at > ${since}`,
 );

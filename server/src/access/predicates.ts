@@ -24,3 +24,19 @@ export function hasDisabled(memberId: SQLWrapper | string): SQL<boolean> {
     )
   )`;
 }
+
+/** The approach was held back while a side awaited its subject, and a block or a decline rules it out. */
+export function heldBackAndBarred(now: Date): SQL {
+  return sql`(approaches.hidden_from_a or approaches.hidden_from_b) and exists (
+    select from profiles pa join members ha on ha.id = pa.holder_id, profiles pb join members hb on hb.id = pb.holder_id
+    where pa.id = approaches.profile_a and pb.id = approaches.profile_b and (
+      ${blockBetween(sql`array[ha.number_key, pa.subject_key]`, sql`array[hb.number_key, pb.subject_key]`)}
+      or exists (
+        select from declines where rest_until > ${now} and (
+          (decliner_key, declined_key) = (pb.subject_key, pa.subject_key)
+          or approaches.kind = 'introduction' and (decliner_key, declined_key) = (pa.subject_key, pb.subject_key)
+        )
+      )
+    )
+  )`;
+}

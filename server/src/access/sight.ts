@@ -1,12 +1,11 @@
-import { LIMITS, type Degree } from '@matchmaking/contract';
+import { daysAfter, LIMITS, type Degree } from '@matchmaking/contract';
 import type { MemberWork } from '../members/member';
-import { only } from '../platform/database/statement';
 import { notFound } from '../platform/refusal';
-import { dealingsWith, pastTies, type Dealing } from './dealings';
+import { dealingsWith, hasPastTies, openDeclines, type Dealing } from './dealings';
 import { factsByIds, factsBySlots, type PairFacts, type PairViewpoint, type ProfileFacts } from './facts';
 
 /** `veiled` shows an age and a city, and nothing else. */
-export type Sight = 'none' | 'veiled' | 'full';
+type Sight = 'none' | 'veiled' | 'full';
 
 /** A profile as the signed-in member stands with it. Show nothing of it unless `sight` allows. */
 export interface Sighting extends ProfileFacts, PairFacts {
@@ -19,6 +18,8 @@ export interface Sighting extends ProfileFacts, PairFacts {
   admitsViewer: boolean;
   /** The same for the acting profile's holder; true when the viewer acts for none. */
   admitsActing: boolean;
+  /** It declined an interest of the acting profile, whose holder was told. No other decline ever is. */
+  declinedOpenly: boolean;
 }
 
 function viewpointOf({ member, now }: MemberWork, acting: ProfileFacts | undefined): PairViewpoint {
@@ -26,7 +27,9 @@ function viewpointOf({ member, now }: MemberWork, acting: ProfileFacts | undefin
     viewerId: member.id,
     viewerKey: member.numberKey,
     actingId: acting?.id ?? null,
-    actingSubjectKey: acting?.subjectKey ?? null,
+    // Anyone can make a profile for a member's number, and must not read that member's blocks and declines
+    // through it. It reaches nobody until they claim it, which is when those are applied.
+    actingSubjectKey: acting && !acting.awaitsSubject ? acting.subjectKey : null,
     actingHolderKey: acting?.holderKey ?? null,
     now,
   };
@@ -57,12 +60,38 @@ function sightThrough(dealing: Dealing, profile: Sighting): Sight {
   return dealing.isSideA && profile.visibleDegree === LIMITS.maxDegree ? 'full' : 'veiled';
 }
 
+/** Drops the facts that could only tell a member about a number that they typed themselves. */
+function forgetUnproven(
+  work: MemberWork,
+  acting: ProfileFacts | undefined,
+  profile: ProfileFacts & PairFacts,
+): void {
+  const sameHolder = profile.holderId === acting?.holderId;
+  if (profile.holderId === work.member.id) profile.blocksViewer = false;
+  if (sameHolder) profile.blocksActing = false;
+  if (sameHolder || profile.awaitsSubject) profile.declinedMe = profile.iDeclined = false;
+}
+
+async function openDecliners(
+  work: MemberWork,
+  acting: ProfileFacts | undefined,
+  profiles: (ProfileFacts & PairFacts)[],
+): Promise<string[]> {
+  const ids = profiles.filter(({ declinedMe }) => declinedMe).map(({ id }) => id);
+  if (!acting || ids.length === 0) return [];
+  const { holderId, subjectKey } = acting;
+  const since = daysAfter(work.now, -LIMITS.declineRestDays);
+  return (await openDeclines(work.db, { holderId, subjectKey, ids, since })).map(({ id }) => id);
+}
+
 async function judge(
   work: MemberWork,
   acting: ProfileFacts | undefined,
   profiles: (ProfileFacts & PairFacts)[],
   knownDegrees?: (Degree | null)[],
 ): Promise<{ sightings: Sighting[]; undecided: Sighting[] }> {
+  for (const profile of profiles) forgetUnproven(work, acting, profile);
+  const decliners = await openDecliners(work, acting, profiles);
   const graph = await work.network();
   const nodes = profiles.map((profile) => profile.holderNode);
   const degrees = knownDegrees ?? graph.degreesFrom(work.member.node, nodes);
@@ -77,6 +106,7 @@ async function judge(
       isMine: profile.holderId === work.member.id || profile.delegateRole !== null,
       admitsViewer: admits(profile, degrees[place]),
       admitsActing: !acting || admits(profile, holderDegrees[place]),
+      declinedOpenly: decliners.includes(profile.id),
     });
     const sight = sightWithoutDealings(work, sighting);
     if (sight) sighting.sight = sight;
@@ -136,12 +166,10 @@ export async function see(work: MemberWork, id: string, acting?: ProfileFacts): 
   return sighting;
 }
 
-/** A profile that the member may block or report: one they see, or have dealt with. Mind its `sight`. */
-export async function recall(work: MemberWork, id: string): Promise<Sighting> {
+/** Admits a profile that the member sees or has dealt with, a removed one too. Returns its name if they see it. */
+export async function recall(work: MemberWork, id: string): Promise<{ name: string | null }> {
   const sighting = (await examine(work, [id])).get(id);
-  if (!sighting) throw notFound();
-  if (sighting.sight !== 'none') return sighting;
-  const { represented, met } = only(await pastTies(work.db, { viewerId: work.member.id, profileId: id }));
-  if (!represented && !met) throw notFound();
-  return sighting;
+  if (sighting?.sight === 'full') return { name: sighting.displayName };
+  if (sighting?.sight !== 'veiled' && !(await hasPastTies(work, id))) throw notFound();
+  return { name: null };
 }

@@ -6,6 +6,7 @@
 //           ── 30 days, or a rule ──▶ expired
 import { daysAfter, LIMITS, type ApproachState } from '@matchmaking/contract';
 import { and, eq, gt, inArray, lte, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { heldBackAndBarred } from '../access/predicates';
 import { closeRequests } from '../brokers/request-closing';
 import { brokerRequests } from '../brokers/tables';
 import { openConversation } from '../chat/threads';
@@ -212,10 +213,11 @@ export async function closeCarriedBy(work: Work, brokerId: string, clientId?: st
 }
 
 /**
- * When a subject takes over a profile: approaches that waited for their approval reach the other side,
- * and an introduction that its creator had accepted needs the subject's own answer.
+ * When a subject takes over a profile: approaches that waited for their approval reach the other side
+ * unless they are barred, and an introduction that its creator had accepted needs the subject's own answer.
  */
 export async function handOverApproaches(work: Work, profileId: string): Promise<void> {
+  await closeApproaches(work, and(involving([profileId]), heldBackAndBarred(work.now)), { hide: true });
   const answerAgain = (side: Side): SQL =>
     sql`case when kind = 'introduction' then 'pending' else ${approaches[`answer${side}`]} end`;
   const update = (

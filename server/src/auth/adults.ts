@@ -1,6 +1,6 @@
 import { birthDateFault, daysAfter, isAdult, LIMITS } from '@matchmaking/contract';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
-import { tellTeams } from '../members/notify';
+import { announceProfiles } from '../members/notify';
 import { invalid, Refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { profiles } from '../profiles/tables';
@@ -44,7 +44,7 @@ export async function holdProfilesOf(work: Work, numberKey: string): Promise<voi
   for (const { id, holderId } of held) {
     work.touch(holderId);
     await fileAutomaticReport(work, { cause: 'underage_subject', profileId: id });
-    await tellTeams(work, [id], ['profiles']);
+    await announceProfiles(work, [id]);
   }
 }
 

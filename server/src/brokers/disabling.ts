@@ -10,6 +10,7 @@ import type { MemberWork } from '../members/member';
 import { tell } from '../members/notify';
 import { statement } from '../platform/database/statement';
 import { notFound, refused } from '../platform/refusal';
+import type { Work } from '../platform/work';
 import { revokeRepresentations, silenceRequests } from '../representation/ending';
 import { representations } from '../representation/tables';
 import { closeRequests } from './request-closing';
@@ -22,7 +23,18 @@ const profilesBound = statement<{ subjectKey: string; brokerId: string }, { id: 
     where p.subject_key = ${subjectKey} and p.state <> 'removed' and ${hasDisabled(brokerId)}`,
 );
 
-/** Ends the member's representation and closes and hides what they have pending. Open conversations stay. */
+/** Ends the broker's representations, and closes and hides what they have pending. Open conversations stay. */
+async function shutOut(work: Work, subjectKey: string, brokerId: string, bySubject: boolean): Promise<void> {
+  const ids = (await profilesBound(work.db, { subjectKey, brokerId })).map(({ id }) => id);
+  const aboutThem = or(inArray(brokerRequests.profileId, ids), inArray(brokerRequests.targetId, ids));
+  const theirs = eq(representations.delegateId, brokerId);
+
+  await closeApproaches(work, and(eq(approaches.carrierId, brokerId), involving(ids)), { hide: true });
+  await closeRequests(work, and(eq(brokerRequests.brokerId, brokerId), aboutThem), { hide: true });
+  await revokeRepresentations(work, and(theirs, inArray(representations.profileId, ids)));
+  if (bySubject) await silenceRequests(work, and(theirs, eq(representations.askedKey, subjectKey)));
+}
+
 export async function disableBroker(work: MemberWork, profileId: string, brokerId: string): Promise<void> {
   const { db, member } = work;
   const brokerKeys = await numberKeysOf(work, brokerId);
@@ -35,14 +47,7 @@ export async function disableBroker(work: MemberWork, profileId: string, brokerI
     .insert(disabledBrokers)
     .values({ subjectKey, brokerId, setById: member.id, createdAt: work.now })
     .onConflictDoNothing();
-  const ids = (await profilesBound(db, { subjectKey, brokerId })).map(({ id }) => id);
-  const aboutThem = or(inArray(brokerRequests.profileId, ids), inArray(brokerRequests.targetId, ids));
-  const theirs = eq(representations.delegateId, brokerId);
-
-  await closeApproaches(work, and(eq(approaches.carrierId, brokerId), involving(ids)), { hide: true });
-  await closeRequests(work, and(eq(brokerRequests.brokerId, brokerId), aboutThem), { hide: true });
-  await revokeRepresentations(work, and(theirs, inArray(representations.profileId, ids)));
-  if (relation === 'self') await silenceRequests(work, and(theirs, eq(representations.askedKey, subjectKey)));
+  await shutOut(work, subjectKey, brokerId, relation === 'self');
   tell(work, [member.id], TOPICS);
 }
 
@@ -59,4 +64,23 @@ export async function enableBroker(work: MemberWork, profileId: string, brokerId
       ),
     );
   tell(work, [work.member.id], ['representation']);
+}
+
+/** On a claim the creator's choices become the subject's, and so bind every other profile of them too. */
+export async function handOverDisablings(
+  work: Work,
+  creatorId: string,
+  subject: { id: string; numberKey: string },
+): Promise<void> {
+  const chosen = await work.db
+    .delete(disabledBrokers)
+    .where(and(eq(disabledBrokers.subjectKey, subject.numberKey), eq(disabledBrokers.setById, creatorId)))
+    .returning();
+  for (const choice of chosen.filter(({ brokerId }) => brokerId !== subject.id)) {
+    await work.db
+      .insert(disabledBrokers)
+      .values({ ...choice, setById: subject.id })
+      .onConflictDoNothing();
+    await shutOut(work, subject.numberKey, choice.brokerId, true);
+  }
 }

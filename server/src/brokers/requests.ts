@@ -74,7 +74,9 @@ export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promi
     throw refused('unavailable', 'This broker cannot be asked about this profile. Choose another.');
   }
   const limit = LIMITS.brokerRequestsPerDay;
-  if (!(await spend(work, { bucket: `requests of ${profileId}`, limit, until: dayInIndia(work).end }))) {
+  // Counted for the person, so that making their profile again gains nothing.
+  const bucket = `requests of ${client.holderId} for ${client.subjectKey}`;
+  if (!(await spend(work, { bucket, limit, until: dayInIndia(work).end }))) {
     throw refused('daily_limit', `Brokers can be asked ${limit} times a day. Please continue tomorrow.`);
   }
 

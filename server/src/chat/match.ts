@@ -1,11 +1,11 @@
 import { LIMITS } from '@matchmaking/contract';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { ProfileFacts } from '../access/facts';
 import { lockProfiles } from '../access/locks';
 import { examine } from '../access/sight';
 import { closeDealingsOf } from '../approaches/lifecycle';
 import type { MemberWork } from '../members/member';
-import { alert, tell, tellTeams } from '../members/notify';
+import { alert, announceProfiles, tell } from '../members/notify';
 import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { isBelowMarriageAge } from '../profiles/marriage-age';
@@ -50,14 +50,25 @@ async function completeMatch(work: Work, thread: OwnThread, couple: ProfileFacts
     .where(inArray(profiles.id, ids));
   // What either had said to someone else must not count if they ever publish again.
   for (const side of ['A', 'B'] as const) {
-    await work.db
+    const hadConfirmed = and(
+      inArray(conversations[`profile${side}`], ids),
+      isNotNull(conversations[`confirmed${side}At`]),
+    );
+    const undone = await work.db
       .update(conversations)
       .set({ [`confirmed${side}At`]: null })
-      .where(and(inArray(conversations[`profile${side}`], ids), isNull(conversations.matchedAt)));
+      .where(and(hadConfirmed, isNull(conversations.matchedAt)))
+      .returning();
+    const open = undone.filter(({ state }) => state === 'active');
+    tell(
+      work,
+      open.flatMap(({ memberA, memberB }) => [memberA, memberB]),
+      ['chats'],
+    );
   }
   await closeDealingsOf(work, ids);
   await rewardMatch(work, thread, couple);
-  await tellTeams(work, ids, ['profiles', 'feed', 'approaches', 'representation']);
+  await announceProfiles(work, ids);
   tell(work, [thread.brokerId], ['approaches', 'representation', 'rewards']);
   work.touch(...couple.map(({ holderId }) => holderId));
 }

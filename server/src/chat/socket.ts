@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   messageRead,
   messageSend,
@@ -43,7 +44,11 @@ export function serveChat(
   }
 
   async function send(payload: unknown): Promise<SendAck> {
-    const { data, error } = messageSend.safeParse(payload);
+    // A client that never retries need not name its messages.
+    const { data, error } = messageSend.safeParse({
+      clientId: randomUUID(),
+      ...(typeof payload === 'object' && !Array.isArray(payload) && payload),
+    });
     const [issue] = error?.issues ?? [];
     if (!data) throw invalid(String(issue?.path[0] ?? 'body'), issue?.message ?? 'That is not a message.');
     return { ok: true, message: await inTurn((work) => sendMessage(work, data)) };

@@ -51,6 +51,11 @@ const devicesOf = statement<{ memberIds: string[]; kind: Alert['kind']; now: Dat
       and coalesce((m.notifications ->> ${kind}::text)::boolean, true)`,
 );
 
+/** Tells profiles' teams of a change to the profiles themselves, which a broker's dashboard lists too. */
+export function announceProfiles(work: Work, profileIds: readonly string[]): Promise<void> {
+  return tellTeams(work, profileIds, ['profiles', 'feed', 'approaches', 'representation']);
+}
+
 /** After the commit, sends a push alert to those of the members who have not switched its kind off. */
 export function alert(work: Work, memberIds: MemberIds, message: Alert): void {
   const audience = distinct(memberIds);

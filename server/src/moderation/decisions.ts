@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { lockProfiles } from '../access/locks';
 import { accountOf, lockAccount, type Account } from '../members/lookup';
-import { tell, tellTeams } from '../members/notify';
+import { announceProfiles, tell } from '../members/notify';
 import { members } from '../members/tables';
 import { invalid, refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -97,7 +97,7 @@ async function dismiss(work: Work, { state, cause, profileId, memberId }: Report
   if (cause === 'birth_date_mismatch' && memberId) await allowRetry(work, memberId);
   if (cause === 'underage_subject' && profileId) {
     await work.db.update(profiles).set({ onHold: false }).where(eq(profiles.id, profileId));
-    await tellTeams(work, [profileId], ['profiles']);
+    await announceProfiles(work, [profileId]);
   }
 }
 

@@ -11,7 +11,7 @@ import { actFor, type Acting } from '../access/acting';
 import { lockNumbers, lockProfiles } from '../access/locks';
 import { holdProfilesOf, requireAdult } from '../auth/adults';
 import type { MemberWork } from '../members/member';
-import { tellTeams } from '../members/notify';
+import { announceProfiles } from '../members/notify';
 import { only } from '../platform/database/statement';
 import { forbidden, invalid, refused } from '../platform/refusal';
 import { grantRepresentation } from '../representation/granting';
@@ -32,7 +32,7 @@ function requirePublishable(fields: Parameters<typeof missingToPublish>[0]): voi
 
 async function announceEdit(work: MemberWork, id: string, holderId: string): Promise<void> {
   work.touch(holderId);
-  await tellTeams(work, [id], ['profiles', 'feed']);
+  await announceProfiles(work, [id]);
 }
 
 export async function createProfile(work: MemberWork, form: NewProfile): Promise<Saved> {

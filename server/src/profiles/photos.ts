@@ -5,7 +5,7 @@ import { actFor, type Acting } from '../access/acting';
 import { lockProfiles } from '../access/locks';
 import { see } from '../access/sight';
 import type { MemberWork } from '../members/member';
-import { tellTeams } from '../members/notify';
+import { announceProfiles } from '../members/notify';
 import { invalid, notFound, refused } from '../platform/refusal';
 import type { PhotoStore } from '../platform/services';
 import { discardPhotos, encodePhoto, storePhoto } from './photo-files';
@@ -23,7 +23,7 @@ async function changePhotos(
   await lockProfiles(work, [profileId]);
   const photoIds = change(await actFor(work, profileId, 'edit'));
   await work.db.update(profiles).set({ photoIds, updatedAt: work.now }).where(eq(profiles.id, profileId));
-  await tellTeams(work, [profileId], ['profiles']);
+  await announceProfiles(work, [profileId]);
   return { photoIds };
 }
 

@@ -1,5 +1,5 @@
 import { TOPICS, type api, type RouteReply } from '@matchmaking/contract';
-import { and, eq, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, ne, notInArray } from 'drizzle-orm';
 import { actFor } from '../access/acting';
 import { isBlockedWith } from '../access/blocked';
 import type { ProfileFacts } from '../access/facts';
@@ -7,7 +7,7 @@ import { lockProfiles } from '../access/locks';
 import { examine } from '../access/sight';
 import { handOverApproaches } from '../approaches/lifecycle';
 import { requireAdult } from '../auth/adults';
-import { disabledBrokers } from '../brokers/tables';
+import { handOverDisablings } from '../brokers/disabling';
 import { handOverConversations } from '../chat/threads';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
@@ -49,7 +49,7 @@ async function requireNoOwnProfile(work: Work, subjectId: string, message: strin
   if ((await work.db.$count(profiles, own)) > 0) throw refused('profile_exists', message);
 }
 
-/** Delegates whom the creator approved need the subject's own approval; brokers they turned off stay off. */
+/** Delegates whom the creator approved need the subject's own approval. */
 async function handOverDelegates(
   work: Work,
   profile: ProfileFacts,
@@ -69,17 +69,6 @@ async function handOverDelegates(
       .insert(representations)
       .values({ delegateId, role, askedKey: subject.numberKey, state: 'requested', createdAt: work.now });
   }
-
-  await work.db.execute(sql`
-    insert into ${disabledBrokers} (subject_key, broker_id, set_by_id, created_at)
-    select subject_key, broker_id, ${subject.id}, created_at from ${disabledBrokers}
-    where subject_key = ${subject.numberKey} and set_by_id = ${profile.holderId} and broker_id <> ${subject.id}
-    on conflict do nothing`);
-  await work.db
-    .delete(disabledBrokers)
-    .where(
-      and(eq(disabledBrokers.subjectKey, subject.numberKey), eq(disabledBrokers.setById, profile.holderId)),
-    );
 }
 
 async function handOver(
@@ -97,6 +86,7 @@ async function handOver(
     .where(eq(profiles.id, id));
   await work.db.delete(claims).where(eq(claims.profileId, id));
   await handOverDelegates(work, profile, subject, keepCreator);
+  await handOverDisablings(work, creatorId, subject);
   await handOverApproaches(work, id);
   await handOverConversations(work, id, subject.id);
   if (profile.state === 'published') await payReferral(work, subject.id);
@@ -124,13 +114,15 @@ export async function claimProfile(work: MemberWork, id: string, keepCreator: bo
   );
   if (profile.birthDate === member.birthDate) return handOver(work, profile, member, keepCreator);
 
+  const isRepeat = (await work.db.$count(claims, eq(claims.profileId, id))) > 0;
   const claim = { claimantId: member.id, keepCreator };
   await work.db
     .insert(claims)
     .values({ profileId: id, ...claim })
     .onConflictDoUpdate({ target: claims.profileId, set: claim });
   tell(work, [profile.holderId, member.id], ['representation', 'profiles', 'approaches', 'me']);
-  alert(work, [profile.holderId], { kind: 'requests', text: 'A request is waiting for your answer.' });
+  if (!isRepeat)
+    alert(work, [profile.holderId], { kind: 'requests', text: 'A request is waiting for your answer.' });
   return { state: 'needs_confirmation' };
 }
 

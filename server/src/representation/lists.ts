@@ -1,4 +1,12 @@
-import type { api, ClaimRow, Page, PageQuery, ParsedInput, RepresentationRow } from '@matchmaking/contract';
+import type {
+  api,
+  ClaimRow,
+  Page,
+  PageQuery,
+  ParsedInput,
+  RepresentationRow,
+  RepresentationState,
+} from '@matchmaking/contract';
 import { and, desc, eq, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { blockBetween } from '../access/predicates';
 import type { MemberWork } from '../members/member';
@@ -8,12 +16,20 @@ import { byOffset, mapPage, newestFirst } from '../platform/paging';
 import { profiles } from '../profiles/tables';
 import { representations } from './tables';
 
-function incoming({ member, db }: MemberWork): SQL | undefined {
+/** The creator's representation of a profile made for the member's number. To the member it is a request. */
+export function offeredTo({ member }: MemberWork): SQL {
+  return sql`${representations.id} = any(array(
+    select r.id from profiles p join representations r on r.profile_id = p.id and r.delegate_id = p.holder_id
+    where p.subject_key = ${member.numberKey} and p.relation <> 'self' and r.state = 'active'))`;
+}
+
+function incoming({ member, db }: MemberWork, offered?: SQL): SQL | undefined {
   const held = db.select({ id: profiles.id }).from(profiles).where(eq(profiles.holderId, member.id));
   return and(
     or(
       and(eq(representations.askedKey, member.numberKey), eq(representations.silenced, false)),
       sql`${representations.profileId} = any(array(${held}))`,
+      offered,
     ),
     ne(representations.delegateId, member.id),
     eq(members.status, 'active'),
@@ -25,13 +41,17 @@ export async function listRepresentations(
   work: MemberWork,
   query: ParsedInput<typeof api.representations>['query'],
 ): Promise<Page<RepresentationRow>> {
-  const { id: memberId } = work.member;
+  const { id: memberId, birthDate } = work.member;
+  const offered = offeredTo(work);
+  const state = sql<RepresentationState>`case when ${offered} then 'requested' else ${representations.state}::text end`;
   const directions = { incoming: incoming(work), outgoing: eq(representations.delegateId, memberId) };
   const page = await newestFirst(work, query, representations.seq, (older, count) =>
     work.db
       .select({
         seq: representations.seq,
         row: representations,
+        state,
+        isPreviewed: sql<boolean>`${offered} and ${profiles.birthDate} = ${birthDate}::date`,
         delegateName: members.name,
         profile: { id: profiles.id, displayName: profiles.displayName, holderId: profiles.holderId },
       })
@@ -40,22 +60,22 @@ export async function listRepresentations(
       .leftJoin(profiles, and(eq(profiles.id, representations.profileId), ne(profiles.state, 'removed')))
       .where(
         and(
-          query.direction ? directions[query.direction] : or(directions.incoming, directions.outgoing),
-          query.state && eq(representations.state, query.state),
+          query.direction ? directions[query.direction] : or(incoming(work, offered), directions.outgoing),
+          query.state && eq(state, query.state),
           older,
         ),
       )
       .orderBy(desc(representations.seq))
       .limit(count),
   );
-  return mapPage(page, ({ row, delegateName, profile }) => ({
+  return mapPage(page, ({ row, state, isPreviewed, delegateName, profile }) => ({
     id: row.id,
-    state: row.state,
+    state,
     role: row.role,
     direction: row.delegateId === memberId ? 'outgoing' : 'incoming',
     delegate: { userId: row.delegateId, name: delegateName },
     profile:
-      profile && (profile.holderId === memberId || row.state === 'active')
+      profile && (profile.holderId === memberId || state === 'active' || isPreviewed)
         ? { id: profile.id, displayName: profile.displayName }
         : null,
     createdAt: row.createdAt.toISOString(),

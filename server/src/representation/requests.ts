@@ -11,8 +11,10 @@ import { alert, tell } from '../members/notify';
 import { members } from '../members/tables';
 import { only } from '../platform/database/statement';
 import { forbidden, invalid, notFound, refused } from '../platform/refusal';
+import { claimProfile, disownProfile } from './claims';
 import { revokeRepresentations } from './ending';
 import { admitNewClient, askSubject, grantRepresentation, requireEligibleDelegate } from './granting';
+import { offeredTo } from './lists';
 import { representations } from './tables';
 
 type Representation = typeof representations.$inferSelect;
@@ -69,7 +71,11 @@ export async function requestRepresentation(
         .values({ ...mine, role, silenced, createdAt: work.now })
         .returning(),
     );
-  if (account && !silenced) await askSubject(work, account);
+  if (account && !silenced) {
+    // Asking again may change the role, but rings no phone.
+    if (repeated) tell(work, [account.id], ['representation', 'me']);
+    else await askSubject(work, account);
+  }
   return { id, state };
 }
 
@@ -112,7 +118,20 @@ function announce(work: MemberWork, { delegateId }: Representation): void {
   tell(work, [delegateId, work.member.id], TOPICS);
 }
 
+/** Answering for a profile that was made for the member claims or removes it. */
+async function profileOfferedBy(work: MemberWork, id: string): Promise<string | null | undefined> {
+  const thisOffer = and(eq(representations.id, id), offeredTo(work));
+  return (await work.db.select().from(representations).where(thisOffer))[0]?.profileId;
+}
+
 export async function approveRequest(work: MemberWork, id: string, profileId: string): Promise<Changed> {
+  const offeredId = await profileOfferedBy(work, id);
+  if (offeredId) {
+    if (offeredId !== profileId)
+      throw invalid('profileId', 'This request is for the profile that they made for you.');
+    const { state } = await claimProfile(work, offeredId, true);
+    return { id, state: state === 'claimed' ? 'active' : 'requested' };
+  }
   const request = await lockRequestToMe(work, id, profileId);
   const { delegateId, role } = request;
   requireAdult(work, (await actFor(work, profileId, 'govern')).birthDate);
@@ -134,7 +153,10 @@ async function closeRequest(
 }
 
 export async function declineRequest(work: MemberWork, id: string): Promise<Changed> {
-  return closeRequest(work, await lockRequestToMe(work, id), 'declined');
+  const offeredId = await profileOfferedBy(work, id);
+  if (!offeredId) return closeRequest(work, await lockRequestToMe(work, id), 'declined');
+  await disownProfile(work, offeredId);
+  return { id, state: 'declined' };
 }
 
 export async function endRepresentation(work: MemberWork, id: string): Promise<Changed> {

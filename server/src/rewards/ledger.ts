@@ -42,7 +42,8 @@ export async function postPoints(work: Work, posting: Posting): Promise<PointsEn
     .values({ availableAt: work.now, ...posting, createdAt: work.now })
     .onConflictDoNothing()
     .returning();
-  if (entry) tell(work, [entry.memberId], ['rewards']);
+  // A broker's dashboard, one of the approach reads, shows the balance too.
+  if (entry) tell(work, [entry.memberId], ['rewards', 'approaches']);
   return entry;
 }
 

@@ -13,8 +13,10 @@ import { recall } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import { tell } from '../members/notify';
 import { members } from '../members/tables';
+import { only } from '../platform/database/statement';
 import { mapPage, newestFirst } from '../platform/paging';
 import { notFound, refused } from '../platform/refusal';
+import { profiles } from '../profiles/tables';
 import { blockSideOf, separate } from './block-effects';
 import { blocks } from './tables';
 
@@ -27,9 +29,16 @@ async function lockTarget(work: MemberWork, { profileId, userId, phoneHash }: Ne
   const { member, db } = work;
   if (profileId) {
     await lockProfiles(work, [profileId], [member.numberKey]);
-    const { holderKey, subjectKey, sight, displayName } = await recall(work, profileId);
+    const { name } = await recall(work, profileId);
+    const { holderKey, subjectKey } = only(
+      await db
+        .select({ holderKey: members.numberKey, subjectKey: profiles.subjectKey })
+        .from(profiles)
+        .innerJoin(members, eq(members.id, profiles.holderId))
+        .where(eq(profiles.id, profileId)),
+    );
     const keys = holderKey === member.numberKey ? [holderKey] : [...new Set([holderKey, subjectKey])];
-    return { keys, name: sight === 'full' ? displayName : null };
+    return { keys, name };
   }
   const [named] = userId
     ? await db

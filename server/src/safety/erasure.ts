@@ -14,6 +14,7 @@ import { profiles, type ProfileRow } from '../profiles/tables';
 import { representations } from '../representation/tables';
 import { invites } from '../rewards/tables';
 import { reportEvidence, reports } from './reports/tables';
+import { blocks } from './tables';
 
 /**
  * Waiting lets moderators settle open reports, and keeps deleting and rejoining from undoing a decline.
@@ -96,15 +97,21 @@ async function eraseRows(work: Work, memberId: string): Promise<void> {
   const { id, numberKey, status } = account;
   const theirs = await profilesOf(work, account);
   const profileIds = theirs.map((profile) => profile.id);
+  const numberKeys = [numberKey, ...theirs.map(({ subjectKey }) => subjectKey)];
 
   await pseudonymiseReports(work, id, profileIds);
+  // Those who dealt with a profile can still block it after the deletion.
+  await work.db
+    .update(blocks)
+    .set({ profileId: null })
+    .where(and(inArray(blocks.blockedKey, numberKeys), inArray(blocks.profileId, profileIds)));
   await work.db.delete(profiles).where(inArray(profiles.id, profileIds));
   // The schema's foreign keys take or clear everything else that refers to the member.
   await work.db.delete(members).where(eq(members.id, id));
   await work.db
     .delete(conversations)
     .where(and(isNull(conversations.memberA), isNull(conversations.memberB)));
-  await forgetNumbers(work, [numberKey, ...theirs.map(({ subjectKey }) => subjectKey)]);
+  await forgetNumbers(work, numberKeys);
   if (status === 'suspended') await keepNumberSuspended(work, numberKey);
 }
 

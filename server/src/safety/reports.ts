@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { LIMITS, type NewReport } from '@matchmaking/contract';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { recall } from '../access/sight';
 import { ownThread, type OwnThread } from '../chat/sides';
 import { messages } from '../chat/tables';
 import type { MemberWork } from '../members/member';
@@ -8,21 +8,19 @@ import { members } from '../members/tables';
 import { spend } from '../platform/allowance';
 import { only } from '../platform/database/statement';
 import { dayInIndia } from '../platform/india-day';
-import { notFound, refused } from '../platform/refusal';
+import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { profiles } from '../profiles/tables';
 import { reportEvidence, reports } from './reports/tables';
-import { blocks } from './tables';
 
 const EVIDENCE_MESSAGES = 50;
 
-async function holderOf(work: Work, profileId: string): Promise<string> {
+async function holderOf(work: Work, profileId: string): Promise<string | undefined> {
   const [profile] = await work.db
     .select({ holderId: profiles.holderId })
     .from(profiles)
     .where(eq(profiles.id, profileId));
-  if (!profile) throw notFound();
-  return profile.holderId;
+  return profile?.holderId;
 }
 
 /** Who answers for what is reported. In a chat that is whoever wrote, even if the profile has changed hands. */
@@ -30,15 +28,10 @@ async function reportedMember(
   work: MemberWork,
   { profileId, userId = '' }: NewReport,
   thread: OwnThread | undefined,
-): Promise<string> {
-  if (!profileId) {
-    if ((await work.db.$count(members, eq(members.id, userId))) === 0) throw notFound();
-    return userId;
-  }
+): Promise<string | undefined> {
+  if (!profileId) return (await work.db.$count(members, eq(members.id, userId))) > 0 ? userId : undefined;
   if (thread?.theirs.profileId === profileId && thread.theirs.memberId) return thread.theirs.memberId;
-  const blockedByMe = and(eq(blocks.blockerKey, work.member.numberKey), eq(blocks.profileId, profileId));
-  if ((await work.db.$count(blocks, blockedByMe)) > 0) return holderOf(work, profileId);
-  return (await recall(work, profileId)).holderId;
+  return holderOf(work, profileId);
 }
 
 async function attachMessages(work: Work, reportId: string, conversationId: string): Promise<void> {
@@ -52,7 +45,11 @@ async function attachMessages(work: Work, reportId: string, conversationId: stri
   await work.db.insert(reportEvidence).values(latest.map((message) => ({ ...message, reportId })));
 }
 
-/** A report only asks for a moderator: by itself it changes nothing for the member reported. */
+/**
+ * A report only asks for a moderator: by itself it changes nothing for the member reported. Ids cannot be
+ * guessed, so having one is proof enough of having seen it. Every id gets the same reply, which therefore
+ * says nothing of a block, a pause or an erasure.
+ */
 export async function fileReport(work: MemberWork, report: NewReport): Promise<{ id: string }> {
   const reporterId = work.member.id;
   const thread = report.conversationId ? await ownThread(work, report.conversationId) : undefined;
@@ -64,6 +61,7 @@ export async function fileReport(work: MemberWork, report: NewReport): Promise<{
   if (!(await spend(work, { bucket: `reports ${reporterId}`, limit: LIMITS.reportsPerDay, until }))) {
     throw refused('daily_limit', `You can send ${LIMITS.reportsPerDay} reports a day. Try again tomorrow.`);
   }
+  if (!memberId) return { id: randomUUID() };
   const { profileId, reason, text } = report;
   const filed = only(
     await work.db

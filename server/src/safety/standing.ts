@@ -5,7 +5,7 @@ import { endSessions } from '../auth/sessions';
 import { writtenBy } from '../chat/sides';
 import { closeConversations } from '../chat/threads';
 import { accountWithNumber, type Account } from '../members/lookup';
-import { tellTeams } from '../members/notify';
+import { announceProfiles } from '../members/notify';
 import { members } from '../members/tables';
 import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -14,13 +14,17 @@ import { revokeRepresentations, silenceRequests } from '../representation/ending
 import { representations } from '../representation/tables';
 import { resumeRedemptions } from '../rewards/redemptions';
 
-/** Signs the member out everywhere and ends all that they have under way with others. */
-export async function withdrawFromNetwork(work: Work, memberId: string): Promise<void> {
+async function profileIdsOf(work: Work, holderId: string): Promise<string[]> {
   const held = await work.db
     .select({ id: profiles.id })
     .from(profiles)
-    .where(eq(profiles.holderId, memberId));
-  const heldIds = held.map(({ id }) => id);
+    .where(eq(profiles.holderId, holderId));
+  return held.map(({ id }) => id);
+}
+
+/** Signs the member out everywhere and ends all that they have under way with others. */
+export async function withdrawFromNetwork(work: Work, memberId: string): Promise<void> {
+  const heldIds = await profileIdsOf(work, memberId);
   const asDelegate = eq(representations.delegateId, memberId);
 
   await endSessions(work, memberId);
@@ -29,7 +33,7 @@ export async function withdrawFromNetwork(work: Work, memberId: string): Promise
   await closeConversations(work, writtenBy(memberId));
   await revokeRepresentations(work, and(asDelegate, notInArray(representations.profileId, heldIds)));
   await silenceRequests(work, asDelegate);
-  await tellTeams(work, heldIds, ['profiles', 'representation']);
+  await announceProfiles(work, heldIds);
   work.touch(memberId);
 }
 
@@ -52,5 +56,6 @@ export async function reinstate(work: Work, { id, status, deletedAt }: Account):
     .set({ status: deletedAt ? 'deleted' : 'active' })
     .where(eq(members.id, id));
   await resumeRedemptions(work, id);
+  await announceProfiles(work, await profileIdsOf(work, id));
   work.touch(id);
 }

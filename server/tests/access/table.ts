@@ -200,7 +200,11 @@ const safety: Row[] = [
   ...ownLists('blocks'),
   ['block', ALL_WHO_MET, ({ profile }) => ({ body: { profileId: profile } })],
   ['unblock', members('yes 404 404 404 404 404 404 404'), on('block')],
-  ['report', ALL_WHO_MET, ({ profile }) => ({ body: { profileId: profile, reason: 'fake' } })],
+  [
+    'report',
+    members('422 yes yes yes yes yes yes yes'),
+    ({ profile }) => ({ body: { profileId: profile, reason: 'fake' } }),
+  ],
   [
     'report',
     TWO_WRITERS,

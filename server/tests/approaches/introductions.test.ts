@@ -53,6 +53,13 @@ describe('introductions', () => {
     expect(await refusalOf(devika.attempt(api.introduce, introduction(arjun, bhavna)))).toBe(
       '422 unavailable',
     );
+    await bhavna.sync(arjun);
+    const seen = await bhavna.call(api.profile, {
+      params: { id: arjun.profileId },
+      query: { as: bhavna.profileId },
+    });
+    expect(seen).toMatchObject({ standing: { status: 'none' }, actions: ['mark'] });
+    expect(seen.obstacle).not.toContain('decline');
   });
 
   it('veil a side whose visibility does not admit the other, until that side accepts', async () => {

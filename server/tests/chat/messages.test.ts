@@ -98,7 +98,7 @@ describe('sending', () => {
     }
     expect(await loose.emitWithAck('message:send')).toMatchObject({ ok: false });
     loose.emit('message:read', { conversationId: randomUUID(), messageId: randomUUID() });
-    loose.emit('message:send', { conversationId: id, body: 'Unacknowledged', clientId: 'a' });
+    loose.emit('message:send', { conversationId: id, body: 'Unacknowledged' });
     await delivered(his, id, 'Still here');
     expect(await transcript(her, id)).toEqual(['Unacknowledged', 'Still here']);
     expect(world.logs.filter((line) => line.startsWith('{"level":50'))).toEqual([]);

@@ -21,6 +21,8 @@ export function factsAt(now: Date, tables: Tables) {
     holder: member(row.holderId),
     isOwn: row.relation === 'self',
     numbers: [member(row.holderId).numberKey, row.subjectKey],
+    /** Those whose blocks bind what it sees and sends. A member's do so only once they have claimed it. */
+    actingNumbers: [member(row.holderId).numberKey, ...(row.awaitsSubject ? [] : [row.subjectKey])],
   }));
   const profile = lookUpIn(profileRows);
 

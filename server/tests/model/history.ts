@@ -15,6 +15,23 @@ const STEPS_BETWEEN_REFUSALS = 8;
 /** Added to an action's weight until its first success, and then its second. */
 const HEAD_STARTS = [30, 4];
 
+/** Actions that are seldom possible, and those that make them so. These share the head start until then. */
+const WAYS_TO: Partial<Record<ActionName, ActionName[]>> = {
+  vouchForRequest: ['askBroker'],
+  declineRequest: ['askBroker'],
+  withdrawRequest: ['askBroker'],
+  askBroker: ['approveRepresentation', 'startBrokering', 'publish'],
+  proposeBrokeredMatch: ['introduce', 'acceptIntroduction'],
+  completeBrokeredMatch: ['acceptIntroduction', 'proposeBrokeredMatch'],
+  proposeMatch: ['sendInterest', 'acceptInterest'],
+  completeMatch: ['acceptInterest', 'proposeMatch'],
+  retractMatch: ['proposeMatch', 'proposeBrokeredMatch'],
+  reversePoints: ['acceptIntroduction', 'proposeBrokeredMatch', 'completeBrokeredMatch', 'reportMember'],
+  confirmClaim: ['claimWithOtherDate', 'createForAnother'],
+  refuseClaim: ['claimWithOtherDate', 'createForAnother'],
+  claimWithSameDate: ['createForAnother'],
+};
+
 /** A small community to start from, made by the same actions. */
 const OPENING = Object.entries({
   join: 10,
@@ -91,9 +108,11 @@ export class History {
   }
 
   #nextAttempt(planned?: ActionName): Attempt {
+    const wanted = new Set(this.neverSucceeded.flatMap((name) => WAYS_TO[name] ?? []));
     const weightOf = (name: ActionName) => {
       const { weight } = actions[name];
       const successes = this.#timesOf(name);
+      if (wanted.has(name)) return weight + HEAD_STARTS[0];
       return weight === 0 && successes > 0 ? 0 : weight + (HEAD_STARTS[successes] ?? 0);
     };
     const name = planned ?? this.dice.weighted(actionNames, weightOf);

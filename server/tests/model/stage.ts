@@ -37,13 +37,15 @@ export class Stage {
   /** As they stood after the last step. */
   facts!: Facts;
   #tables!: Tables;
-  #moderator?: { browser: Moderator; since: Date };
+  #moderator!: Moderator;
+  #moderatorSince = START;
 
   constructor(readonly dice: Dice) {}
 
   async start() {
     Object.assign(this.world.clock, { now: () => this.now });
     await this.world.start();
+    this.#moderator = await Moderator.signedIn(this.world);
     this.people = Array.from({ length: PEOPLE }, (_, place) =>
       Object.assign(this.world.person(uniqueWord('Person')), {
         birthDate: bornAgo(19 + place, place, START),
@@ -105,10 +107,11 @@ export class Stage {
 
   /** Submits one of the console's forms. */
   async moderate(path: string, fields: Record<string, string>): Promise<Outcome> {
-    if (!this.#moderator || +this.now - +this.#moderator.since > 11 * 3_600_000) {
-      this.#moderator = { browser: await Moderator.signedIn(this.world), since: this.now };
+    if (+this.now - +this.#moderatorSince > 11 * 3_600_000) {
+      await this.#moderator.signIn();
+      this.#moderatorSince = this.now;
     }
-    const { status, headers, error = '' } = await this.#moderator.browser.submit(path, fields);
+    const { status, headers, error = '' } = await this.#moderator.submit(path, fields);
     return { ok: !!headers.get('location')?.includes('done='), status, text: error };
   }
 

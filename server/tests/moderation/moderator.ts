@@ -13,8 +13,12 @@ export class Moderator {
   static async signedIn(world: World, name = 'mira') {
     const moderator = new Moderator(world);
     moderator.password = await addStaff(world.services, name);
-    await moderator.submit('/sign-in', { name, password: moderator.password });
+    await moderator.signIn(name);
     return moderator;
+  }
+
+  signIn(name = 'mira') {
+    return this.submit('/sign-in', { name, password: this.password });
   }
 
   async open(path: string, form?: Record<string, string>) {

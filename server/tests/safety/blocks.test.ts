@@ -78,6 +78,21 @@ describe('a block', () => {
     expect(await arjun.list(api.blocks)).toMatchObject([{ name: null }, { name: null }]);
   });
 
+  it.each(['removeProfile', 'deleteMe'] as const)(
+    'can be placed from a chat after the other side’s %s',
+    async (route) => {
+      const { arjun, bhavna } = await linkedPair(world);
+      await arjun.connectWith(bhavna);
+      await arjun.send(api[route], at(arjun));
+      await block(bhavna, { profileId: arjun.profileId });
+
+      if (route === 'deleteMe') await arjun.signUp();
+      await arjun.publish('male');
+      await arjun.sync(bhavna);
+      expect(await arjun.feed()).toEqual([]);
+    },
+  );
+
   it('is refused for oneself, and for a profile never seen', async () => {
     const [asha, stranger] = [await world.join('Asha', 'female'), await world.join('Stranger', 'male')];
     const attempt = (body) => refusalOf(asha.attempt(api.block, { body }));

@@ -2,7 +2,7 @@ import type { Facts, Member, Profile } from '../facts';
 import type { Outcome, Stage } from '../stage';
 
 /** What the rules ask of an attempt, by name. `undefined` where they leave the answer open. */
-export type Needs = Record<string, boolean | undefined>;
+type Needs = Record<string, boolean | undefined>;
 
 export interface Option {
   by?: Member;

@@ -49,7 +49,10 @@ const gate: Invariants = {
 
 const blocking: Invariants = {
   'a blocked pair has nothing under way': (facts) =>
-    underWay(facts).filter(({ a, b }) => a && b && areBlocked(facts, a.numbers, b.numbers)),
+    underWay(facts).filter(({ a, b, ...row }) => {
+      const isHeldBack = 'hiddenFromB' in row && row.hiddenFromB;
+      return a && b && areBlocked(facts, isHeldBack ? a.actingNumbers : a.numbers, b.numbers);
+    }),
   'nobody represents a profile across a block': (facts) =>
     delegations(facts).filter(({ delegate, profile }) => isShutOut(facts, delegate, profile)),
   'nobody carries an approach across a block': (facts) =>

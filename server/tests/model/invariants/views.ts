@@ -1,8 +1,8 @@
 import { api, type Route } from '@matchmaking/contract';
 import type { Approach, Facts, Member, Profile } from '../facts';
-import { areBlocked, connectorsOf, degreeOf } from '../oracle/network';
+import { connectorsOf, degreeOf } from '../oracle/network';
 import { balanceOf } from '../oracle/points';
-import { roleOf } from '../oracle/roles';
+import { isShutOut, roleOf } from '../oracle/roles';
 import { eligibleForFeed, isShownContact, sidesSeenBy, sightOf } from '../oracle/sight';
 
 /** Reads a route as the viewer: the status of a refusal, or else the body, with a list's pages joined. */
@@ -73,9 +73,7 @@ function inbox(facts: Facts, viewer: Member, acting: Profile, tab: string): View
     .filter((row) => (row.a === acting || row.b === acting) && tabOf(row) === tab)
     .filter((row) => sidesSeenBy(facts, viewer, row).some(({ profile }) => profile === acting))
     .map((row) => ({ row, other: row.a === acting ? row.b : row.a }))
-    .filter(
-      ({ other }) => other.state === 'removed' || !areBlocked(facts, [viewer.numberKey], other.numbers),
-    );
+    .filter(({ other }) => other.state === 'removed' || !isShutOut(facts, viewer, other));
   return {
     name: `the ${tab} of ${acting.displayName}`,
     expected: rows

@@ -12,7 +12,7 @@ export interface Sending {
 }
 
 /** The pending approaches and active conversations between two profiles. */
-export function underWayBetween(facts: Facts, one: Profile, other: Profile) {
+function underWayBetween(facts: Facts, one: Profile, other: Profile) {
   return [...facts.approaches, ...facts.conversations].filter(
     ({ state, a, b }) =>
       (state === 'pending' || state === 'active') &&
@@ -30,7 +30,8 @@ export function sentToday(facts: Facts, from: Profile, kind: ApproachKind) {
   ).length;
 }
 
-export function hasDeclined(facts: Facts, decliner: Profile, declined: Profile) {
+function hasDeclined(facts: Facts, decliner: Profile, declined: Profile) {
+  if (awaitsSubject(facts, decliner) || awaitsSubject(facts, declined)) return false;
   return facts.declines.some(
     (row) =>
       row.declinerKey === decliner.subjectKey &&
@@ -47,7 +48,7 @@ export function pairNeeds(facts: Facts, { by, from, to }: Sending) {
     senderPublished: from.state === 'published',
     targetPublished: to.state === 'published' && to.holder.isActive,
     differentHolders: from.holder !== to.holder,
-    pairNotBlocked: !areBlocked(facts, from.numbers, to.numbers),
+    pairNotBlocked: !areBlocked(facts, from.actingNumbers, to.numbers),
     carrierNotBlocked: !isShutOut(facts, by, to),
     notDisabledBySender: isForOneself || !hasDisabled(facts, from, by.id),
     notDisabledByTarget: isForOneself || !hasDisabled(facts, to, by.id),

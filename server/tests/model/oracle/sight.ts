@@ -87,7 +87,7 @@ export function eligibleForFeed(facts: Facts, viewer: Member, acting: Profile) {
       admits(facts, profile, acting.holder) &&
       profile.subjectKey !== viewer.numberKey &&
       isSought(acting, profile) &&
-      !areBlocked(facts, acting.numbers, profile.numbers) &&
+      !areBlocked(facts, acting.actingNumbers, profile.numbers) &&
       !areFamily(facts, acting, profile) &&
       markOf(facts, acting, profile) !== 'not_interested',
   );
@@ -110,6 +110,6 @@ export function seesWhileActing(facts: Facts, viewer: Member, acting: Profile, p
     admits(facts, profile, viewer) &&
     admits(facts, profile, acting.holder) &&
     markOf(facts, profile, acting) !== 'family' &&
-    !areBlocked(facts, acting.numbers, profile.numbers);
+    !areBlocked(facts, acting.actingNumbers, profile.numbers);
   return isPlain || undefined;
 }
