@@ -26,7 +26,13 @@ const WAYS_TO: Partial<Record<ActionName, ActionName[]>> = {
   proposeMatch: ['sendInterest', 'acceptInterest'],
   completeMatch: ['acceptInterest', 'proposeMatch'],
   retractMatch: ['proposeMatch', 'proposeBrokeredMatch'],
-  reversePoints: ['acceptIntroduction', 'proposeBrokeredMatch', 'completeBrokeredMatch', 'reportMember'],
+  reversePoints: [
+    'introduce',
+    'acceptIntroduction',
+    'proposeBrokeredMatch',
+    'completeBrokeredMatch',
+    'reportMember',
+  ],
   confirmClaim: ['claimWithOtherDate', 'createForAnother'],
   refuseClaim: ['claimWithOtherDate', 'createForAnother'],
   claimWithSameDate: ['createForAnother'],
@@ -42,6 +48,12 @@ const OPENING = Object.entries({
   createForAnother: 5,
   askToRepresent: 5,
   approveRepresentation: 4,
+  // A brokered match takes the longest chain of actions, which chance alone seldom completes.
+  introduce: 2,
+  acceptIntroduction: 4,
+  proposeBrokeredMatch: 1,
+  completeBrokeredMatch: 1,
+  reportMember: 1,
 }).flatMap(([name, times]) => Array<ActionName>(times).fill(name as ActionName));
 
 interface Attempt {

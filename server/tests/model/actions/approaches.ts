@@ -110,6 +110,8 @@ function answering(weight: number, kind: ApproachKind, answer: 'accept' | 'decli
       isPending: state === 'pending',
       twoAdultSides: answer === 'decline' || (!a.onHold && !b.onHold && a.holder !== b.holder),
     }),
+    isTelling: ({ approach, profile }) =>
+      sidesOf(approach).some((side) => side.profile === profile && side.answer === 'pending'),
     act: ({ by, approach, profile }, stage) =>
       stage.write(by, ROUTES[kind][answer], { ...at(approach), body: { profileId: profile.id } }),
     ensures({ approach, profile }, after) {

@@ -119,6 +119,7 @@ const reportMember = action({
       return by?.isActive && other && !other.deletedAt ? { by, other, thread } : [];
     }),
   needs: ({ by, other }) => ({ someoneElse: other !== by }),
+  isTelling: ({ thread }) => !!thread.brokerId && !!thread.matchedAt,
   act: ({ by, other, thread }, stage) =>
     stage.write(by, api.report, {
       body: { userId: other.id, reason: 'harassment', conversationId: thread.id },
