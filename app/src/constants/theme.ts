@@ -74,3 +74,6 @@ export const typography = {
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far the phone's text size may enlarge what is large already, and the bars that never scroll away. */
+export const largestScale = { display: 1.25, title: 1.5, heading: 1.8, button: 1.6, bar: 1.3 } as const;

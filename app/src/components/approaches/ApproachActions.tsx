@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { Queued } from '../../services/outbox/entries';
 import { AppText, Button, SendStatus } from '../common';
 import { AcceptButton, DeclineButton, Moves, WithdrawButton } from './MoveButtons';
+import { largestScale } from '../../constants/theme';
 
 interface ApproachActionsProps {
   detail: ProfileDetail;
@@ -36,7 +37,7 @@ function useQueuedOpening(fromId: string | undefined, toId: string): Queued | un
 
 function Explanation({ children }: { children: ReactNode }): ReactElement {
   return (
-    <AppText variant="small" color="secondary" center>
+    <AppText variant="small" color="secondary" center maxFontSizeMultiplier={largestScale.bar}>
       {children}
     </AppText>
   );

@@ -23,7 +23,7 @@ export function Moves({ id, children }: { id: string; children: ReactNode }): Re
   );
 }
 
-export const moveStyles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 100 } });
+export const moveStyles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '40%' } });
 
 interface AnswerButtonProps {
   approach: Answerable;

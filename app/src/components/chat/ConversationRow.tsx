@@ -6,7 +6,7 @@ import { useQueuedMessages } from '../../hooks/useOutboxEntries';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDraft } from '../../store/chatDrafts';
-import { AppText, Card, Chip, CountBadge, Row, Stack } from '../common';
+import { AppText, Card, Chip, CountBadge, Row, Stack, useIsCramped } from '../common';
 import { ChatAvatar } from './ChatAvatar';
 import { chatName, onBehalfOf, timeOrDay } from './chatText';
 
@@ -24,15 +24,16 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const navigation = useAppNavigation();
   const { id, state, other, broker, match, unread, lastActivityAt } = conversation;
   const preview = usePreview(conversation);
+  const isCramped = useIsCramped();
   const behalf = onBehalfOf(conversation);
   const isNamedButClosed = state === 'closed' && other !== null;
   const isMatched = state === 'active' && match.matchedAt !== null;
   return (
     <Card onPress={() => navigation.navigate('ChatThread', { conversationId: id })}>
       <Row>
-        <ChatAvatar conversation={conversation} size={52} />
+        {!isCramped && <ChatAvatar conversation={conversation} size={52} />}
         <Stack grow gap="xs">
-          <Row gap="sm" justify="space-between">
+          <Row wrap={isCramped} gap="sm" justify="space-between">
             <AppText variant="strong" numberOfLines={1}>
               {chatName(conversation)}
             </AppText>

@@ -1,20 +1,22 @@
 import { api, type Conversation } from '@matchmaking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, sizes, space, tones, type Tone } from '../../constants/theme';
+import { largestScale, radius, sizes, space, tones, type Tone } from '../../constants/theme';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import { celebrate } from '../../services/haptics';
 import { confirm } from '../../store/overlays';
-import { AppText, Button, Icon, Row, Stack } from '../common';
+import { AppText, Button, Icon, Row, Stack, useIsCramped } from '../common';
 import { chatName } from './chatText';
 
 function Banner({ tone, text, children }: { tone: Tone; text: string; children?: ReactNode }): ReactElement {
   return (
-    <Row role="status" gap="sm" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
+    <Row role="status" wrap gap="sm" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       <Icon name="heart" tone={tone} />
-      <Stack grow>
-        <AppText variant="small">{text}</AppText>
+      <Stack style={styles.text}>
+        <AppText variant="small" maxFontSizeMultiplier={largestScale.bar}>
+          {text}
+        </AppText>
       </Stack>
       {children}
     </Row>
@@ -25,6 +27,7 @@ function Banner({ tone, text, children }: { tone: Tone; text: string; children?:
 export function MatchBar({ conversation }: { conversation: Conversation }): ReactElement {
   const { id, match, mine } = conversation;
   const name = chatName(conversation);
+  const isCramped = useIsCramped();
   const confirmMatch = useWrite(api.confirmMatch);
   const retractMatch = useWrite(api.retractMatch);
 
@@ -72,9 +75,11 @@ export function MatchBar({ conversation }: { conversation: Conversation }): Reac
   }
   return (
     <Row wrap gap="sm" justify="space-between">
-      <AppText variant="small" color="muted">
-        {t('chat.match.prompt')}
-      </AppText>
+      {!isCramped && (
+        <AppText variant="small" color="muted">
+          {t('chat.match.prompt')}
+        </AppText>
+      )}
       <Button {...confirming} label={t('chat.match.say')} />
     </Row>
   );
@@ -82,4 +87,5 @@ export function MatchBar({ conversation }: { conversation: Conversation }): Reac
 
 const styles = StyleSheet.create({
   banner: { minHeight: sizes.target, padding: space.sm, paddingLeft: space.md, borderRadius: radius.md },
+  text: { flexGrow: 1, flexBasis: '40%' },
 });

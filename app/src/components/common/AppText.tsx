@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors, tones, typography, type ColorName, type Tone } from '../../constants/theme';
+import { colors, largestScale, tones, typography, type ColorName, type Tone } from '../../constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -9,6 +9,8 @@ interface AppTextProps extends TextProps {
   tone?: Tone;
   center?: boolean;
 }
+
+const LARGEST_SCALES: Partial<Record<keyof typeof typography, number>> = largestScale;
 
 export function AppText({
   variant = 'body',
@@ -21,8 +23,14 @@ export function AppText({
   const ink = tone ? tones[tone].ink : colors[color];
   return (
     <Text
+      maxFontSizeMultiplier={LARGEST_SCALES[variant]}
       {...props}
-      style={[typography[variant], { color: ink, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      style={[
+        typography[variant],
+        { color: ink, flexShrink: 1, maxWidth: '100%' },
+        center && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, gradients, radius, sizes, space, tones } from '../../constants/theme';
+import { colors, gradients, largestScale, radius, sizes, space, tones } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -53,7 +53,12 @@ export function Button({
       )}
       {loading && <ActivityIndicator aria-hidden color={tone ? tones[tone].ink : colors.text} />}
       {icon && !loading && <Icon name={icon} tone={tone} size={compact ? sizes.iconSmall : sizes.icon} />}
-      <AppText variant={compact ? 'label' : fullSizeText} tone={tone} center>
+      <AppText
+        variant={compact ? 'label' : fullSizeText}
+        tone={tone}
+        center
+        maxFontSizeMultiplier={largestScale.button}
+      >
         {label}
       </AppText>
     </Tappable>
@@ -62,6 +67,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, fonts, radius, space, tones, type Tone } from '../../constants/theme';
+import { colors, fonts, largestScale, radius, space, tones, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -36,7 +36,13 @@ export function CountBadge({
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="caption" color="onPeach" center maxFontSizeMultiplier={1.3} style={styles.count}>
+      <AppText
+        variant="caption"
+        color="onPeach"
+        center
+        maxFontSizeMultiplier={largestScale.bar}
+        style={styles.count}
+      >
         {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
       </AppText>
     </View>

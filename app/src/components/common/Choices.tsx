@@ -4,65 +4,45 @@ import { colors, radius, sizes, space, tones } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { Icon, IconDisc, type IconName } from './Icon';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 type ChoiceValue = string | number | boolean;
 
+interface Option<Value> {
+  value: Value;
+  label: string;
+  caption?: string;
+  icon?: IconName;
+}
+
 interface ChoicesProps<Value extends ChoiceValue> extends FieldProps {
-  options: readonly { value: Value; label: string; caption?: string; icon?: IconName }[];
+  options: readonly Option<Value>[];
   /** Nothing is selected while this is null or undefined. */
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   hideLabel?: boolean;
 }
 
-/** One of a few short answers. */
-export function ChoiceChips<Value extends ChoiceValue>({
-  options,
-  value,
-  onChange,
-  label,
-  hideLabel,
-  ...field
-}: ChoicesProps<Value>): ReactElement {
-  return (
-    <Field {...field} label={hideLabel ? undefined : label}>
-      <Row role="radiogroup" aria-label={label} wrap gap="sm">
-        {options.map((option) => {
-          const isChosen = option.value === value;
-          return (
-            <Tappable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => onChange(option.value)}
-              style={[styles.choice, styles.chip, isChosen && styles.chosen]}
-            >
-              {isChosen && <Icon name="checkmark" color="peach" size={sizes.iconSmall} />}
-              <AppText variant="label" color={isChosen ? 'peach' : 'secondary'}>
-                {option.label}
-              </AppText>
-            </Tappable>
-          );
-        })}
-      </Row>
-    </Field>
-  );
+interface RadioGroupProps<Value extends ChoiceValue> extends ChoicesProps<Value> {
+  look: 'chip' | 'card';
+  renderOption: (option: Option<Value>, isChosen: boolean) => ReactElement;
 }
 
-/** One of a few answers that each need a sentence. */
-export function RadioCards<Value extends ChoiceValue>({
+function RadioGroup<Value extends ChoiceValue>({
   options,
   value,
   onChange,
   label,
   hideLabel,
+  look,
+  renderOption,
   ...field
-}: ChoicesProps<Value>): ReactElement {
+}: RadioGroupProps<Value>): ReactElement {
   return (
     <Field {...field} label={hideLabel ? undefined : label}>
-      <Stack role="radiogroup" aria-label={label} gap="sm">
+      <Stack role="radiogroup" aria-label={label} gap="sm" style={look === 'chip' && styles.chips}>
         {options.map((option) => {
           const isChosen = option.value === value;
           return (
@@ -71,27 +51,61 @@ export function RadioCards<Value extends ChoiceValue>({
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}
-              style={[styles.choice, styles.card, isChosen && styles.chosen]}
+              style={[styles.choice, styles[look], isChosen && styles.chosen]}
             >
-              {option.icon && <IconDisc name={option.icon} />}
-              <Stack grow gap="none">
-                <AppText variant="strong">{option.label}</AppText>
-                {option.caption ? (
-                  <AppText variant="small" color="secondary">
-                    {option.caption}
-                  </AppText>
-                ) : null}
-              </Stack>
-              <Icon
-                name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-                color={isChosen ? 'peach' : 'muted'}
-                size={sizes.iconLarge}
-              />
+              {renderOption(option, isChosen)}
             </Tappable>
           );
         })}
       </Stack>
     </Field>
+  );
+}
+
+/** One of a few short answers. */
+export function ChoiceChips<Value extends ChoiceValue>(choices: ChoicesProps<Value>): ReactElement {
+  return (
+    <RadioGroup
+      {...choices}
+      look="chip"
+      renderOption={({ label }, isChosen) => (
+        <>
+          {isChosen && <Icon name="checkmark" color="peach" size={sizes.iconSmall} />}
+          <AppText variant="label" color={isChosen ? 'peach' : 'secondary'}>
+            {label}
+          </AppText>
+        </>
+      )}
+    />
+  );
+}
+
+/** One of a few answers that each need a sentence. */
+export function RadioCards<Value extends ChoiceValue>(choices: ChoicesProps<Value>): ReactElement {
+  const isCramped = useIsCramped();
+  return (
+    <RadioGroup
+      {...choices}
+      look="card"
+      renderOption={({ icon, label, caption }, isChosen) => (
+        <>
+          {icon && !isCramped && <IconDisc name={icon} />}
+          <Stack grow gap="none">
+            <AppText variant="strong">{label}</AppText>
+            {caption ? (
+              <AppText variant="small" color="secondary">
+                {caption}
+              </AppText>
+            ) : null}
+          </Stack>
+          <Icon
+            name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+            color={isChosen ? 'peach' : 'muted'}
+            size={sizes.iconLarge}
+          />
+        </>
+      )}
+    />
   );
 }
 
@@ -129,6 +143,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  chips: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: { maxWidth: '100%', gap: space.xs, borderRadius: radius.round },
   card: { gap: space.md, paddingVertical: space.md, borderRadius: radius.md },
   chosen: { borderColor: colors.peach, backgroundColor: tones.peach.tint },

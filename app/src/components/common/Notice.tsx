@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
+import { useIsCramped } from './useIsCramped';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   peach: 'information-circle',
@@ -30,6 +31,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'teal', icon, action }: NoticeProps): ReactElement | null {
+  const isCramped = useIsCramped();
   if (!message) return null;
   return (
     <Row
@@ -37,7 +39,7 @@ export function Notice({ message, title, tone = 'teal', icon, action }: NoticePr
       align="flex-start"
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
+      {!isCramped && <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />}
       <Stack grow gap="xs" align="flex-start">
         {title ? (
           <AppText variant="label" tone={tone}>
@@ -53,5 +55,5 @@ export function Notice({ message, title, tone = 'teal', icon, action }: NoticePr
 
 const styles = StyleSheet.create({
   notice: { padding: space.lg, borderRadius: radius.md },
-  action: { marginTop: space.xs, maxWidth: '100%' },
+  action: { marginTop: space.xs },
 });

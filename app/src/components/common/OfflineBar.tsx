@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, sizes, space, tones } from '../../constants/theme';
+import { largestScale, radius, sizes, space, tones } from '../../constants/theme';
 import { t } from '../../i18n';
 import { useIsOnline } from '../../services/connectivity';
 import { AppText } from './AppText';
@@ -16,7 +16,7 @@ export function OfflineBar(): ReactElement | null {
   return (
     <Row role="status" aria-live="polite" gap="sm" justify="center" style={styles.bar}>
       <Icon name="cloud-offline" tone="warning" size={sizes.iconSmall} />
-      <AppText variant="label" tone="warning">
+      <AppText variant="label" tone="warning" maxFontSizeMultiplier={largestScale.bar}>
         {t('common.offline')}
       </AppText>
     </Row>

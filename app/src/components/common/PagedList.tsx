@@ -5,6 +5,7 @@ import { colors, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { LoadingState, QueryState, type ReadStatus } from './States';
 
@@ -54,12 +55,12 @@ export function PagedList<Item>({
   );
   // A browser has no pull gesture.
   const refreshButton = Platform.OS === 'web' && (
-    <Button
-      variant="quiet"
-      compact
+    <IconButton
+      plain
+      tone="teal"
       icon="refresh"
       label={t('common.refresh')}
-      loading={isRefreshing}
+      disabled={isRefreshing}
       onPress={refresh}
     />
   );
@@ -79,7 +80,7 @@ export function PagedList<Item>({
           {() => (
             <>
               {empty}
-              {moreButton || refreshButton}
+              <Row justify="center">{moreButton || refreshButton}</Row>
             </>
           )}
         </QueryState>
@@ -123,6 +124,6 @@ const styles = StyleSheet.create({
   blank: { flexGrow: 1, gap: space.md, padding: space.lg },
   header: { paddingTop: space.md },
   gap: { height: space.md },
-  captionLine: { minHeight: space.md, marginRight: -space.md },
+  captionLine: { minHeight: space.md, marginRight: -space.sm },
   caption: { paddingVertical: space.md },
 });

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
 import { Avatar } from './Photo';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 interface PersonRowProps {
   name: string;
@@ -23,6 +24,7 @@ interface PersonRowProps {
   trailing?: ReactNode;
 }
 
+/** With very large text, the lines go under the photo and take the whole width. */
 export function PersonRow({
   name,
   title = name,
@@ -35,10 +37,12 @@ export function PersonRow({
   onPress,
   trailing,
 }: PersonRowProps): ReactElement {
+  const isCramped = useIsCramped();
+  const layout = isCramped ? styles.stacked : styles.beside;
   const person = (
     <>
       <Avatar name={name} photoId={photoId} size={avatarSize} />
-      <Stack grow gap="none" style={styles.lines}>
+      <Stack grow={!isCramped} gap="none" style={styles.lines}>
         <Row wrap gap="none" style={styles.nameLine}>
           <AppText variant="strong" numberOfLines={2}>
             {title}
@@ -62,19 +66,25 @@ export function PersonRow({
   return (
     <Row gap="sm">
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.person}>
+        <Tappable onPress={() => onPress()} style={layout}>
           {person}
         </Tappable>
       ) : (
-        <Row style={styles.person}>{person}</Row>
+        <Stack style={layout}>{person}</Stack>
       )}
-      {trailing}
+      {trailing ? (
+        <Row gap="none" style={isCramped && styles.corner}>
+          {trailing}
+        </Row>
+      ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { flex: 1, gap: space.sm },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  beside: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   lines: { rowGap: 2 },
   nameLine: { columnGap: space.sm },
 });

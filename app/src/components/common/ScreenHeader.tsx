@@ -1,11 +1,12 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../constants/theme';
+import { colors, largestScale, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
+import { useIsCramped } from './useIsCramped';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -26,6 +27,7 @@ export function ScreenHeader({
   isTab,
 }: ScreenHeaderProps & { isTab: boolean }): ReactElement | null {
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key);
   const back = onBack ?? (isTab || isFirst ? undefined : navigation.goBack);
@@ -33,21 +35,26 @@ export function ScreenHeader({
   return (
     <Row style={[styles.header, Boolean(title) && styles.ruled]}>
       {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={back} />}
-      {leading}
+      {isCramped ? null : leading}
       <Stack grow gap="none">
         {title ? (
           <AppText
             role="heading"
-            variant={isTab ? 'title' : 'heading'}
+            variant={isTab && !leading && !isCramped ? 'title' : 'heading'}
             color="peach"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={largestScale.bar}
           >
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={largestScale.bar}
+          >
             {subtitle}
           </AppText>
         ) : null}
@@ -58,6 +65,6 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.sm },
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.peachHairline },
 });

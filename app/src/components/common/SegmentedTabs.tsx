@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones } from '../../constants/theme';
+import { colors, largestScale, radius, space, tones } from '../../constants/theme';
 import { t } from '../../i18n';
 import { AppText } from './AppText';
 import { CountBadge } from './Chip';
@@ -29,7 +29,11 @@ export function SegmentedTabs<Value extends string>({
           onPress={() => onChange(tab)}
           style={[styles.tab, tab === value && styles.selected]}
         >
-          <AppText variant="label" color={tab === value ? 'peach' : 'secondary'}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={largestScale.bar}
+            color={tab === value ? 'peach' : 'secondary'}
+          >
             {label}
           </AppText>
           <CountBadge count={count} />

@@ -6,6 +6,7 @@ import { CountBadge } from './Chip';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 interface SectionProps {
   title?: string;
@@ -59,9 +60,10 @@ interface RowContentProps {
 
 function RowContent({ title, caption, icon, danger }: RowContentProps): ReactElement {
   const tone = danger ? 'error' : undefined;
+  const isCramped = useIsCramped();
   return (
     <>
-      {icon && <IconDisc name={icon} size={36} tone={tone} />}
+      {icon && !isCramped && <IconDisc name={icon} size={36} tone={tone} />}
       <Stack grow gap="none">
         <AppText variant="strong" tone={tone}>
           {title}

@@ -39,14 +39,18 @@ const Handle = (): ReactElement => (
   </View>
 );
 
+const FULL_HEIGHT = ['100%'];
+
 interface SheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
   children: ReactNode;
+  /** Stays in view under a long form. A sheet with one takes the full height. */
+  footer?: ReactNode;
 }
 
-export function Sheet({ visible, onClose, title, children }: SheetProps): ReactElement {
+export function Sheet({ visible, onClose, title, children, footer }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
@@ -76,6 +80,10 @@ export function Sheet({ visible, onClose, title, children }: SheetProps): ReactE
       ref={sheet}
       onDismiss={reportDismissal}
       topInset={insets.top + space.xxl}
+      snapPoints={footer ? FULL_HEIGHT : undefined}
+      enableDynamicSizing={!footer}
+      // The room that the library keeps for overdragging would show when a browser scrolls to a focused field.
+      overDragResistanceFactor={0}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={false}
@@ -86,23 +94,23 @@ export function Sheet({ visible, onClose, title, children }: SheetProps): ReactE
       accessibilityRole="none"
       accessibilityLabel=""
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          gap="lg"
-          style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
-        >
-          <Row justify="space-between">
-            <AppText role="heading" aria-level={2} variant="heading" color="peach">
-              {title}
-            </AppText>
-            <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
-          </Row>
-          <InsideSheet value>{children}</InsideSheet>
-        </Stack>
-      </BottomSheetScrollView>
+      <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Stack
+            gap="lg"
+            style={[styles.content, { paddingBottom: space.xl + (footer ? 0 : insets.bottom) }]}
+          >
+            <Row justify="space-between">
+              <AppText role="heading" aria-level={2} variant="heading" color="peach">
+                {title}
+              </AppText>
+              <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
+            </Row>
+            <InsideSheet value>{children}</InsideSheet>
+          </Stack>
+        </BottomSheetScrollView>
+        {footer ? <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View> : null}
+      </View>
     </BottomSheetModal>
   );
 }
@@ -119,5 +127,12 @@ const styles = StyleSheet.create({
   },
   handleArea: { alignItems: 'center', paddingVertical: space.sm },
   handle: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.inputBorder },
+  dialog: { flex: 1 },
   content: { paddingHorizontal: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
 });

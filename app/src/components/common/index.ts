@@ -25,3 +25,4 @@ export { ProgressBar, StepBar } from './StepBar';
 export { Tappable } from './Tappable';
 export { TextField } from './TextField';
 export { UnsentWrites } from './UnsentWrites';
+export { useIsCramped } from './useIsCramped';

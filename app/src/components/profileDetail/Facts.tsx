@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { t } from '../../i18n';
-import { AppText, Card, Icon, Row, Section, Stack } from '../common';
+import { AppText, Card, Icon, Row, Section, Stack, useIsCramped } from '../common';
 import { spellHeight } from '../profiles/height';
 
 export function Facts({ profile }: { profile: ProfileDetail }): ReactElement {
   const { maritalStatus, heightCm } = profile;
+  const isCramped = useIsCramped();
   const facts = [
     ['gender', 'person-outline', t(`profiles.gender.${profile.gender}`)],
     ['maritalStatus', 'heart-outline', maritalStatus && t(`profiles.maritalStatus.${maritalStatus}`)],
@@ -24,7 +25,7 @@ export function Facts({ profile }: { profile: ProfileDetail }): ReactElement {
       <Card style={styles.grid}>
         {facts.map(([field, icon, value]) =>
           value ? (
-            <Row key={field} align="flex-start" gap="sm" style={styles.fact}>
+            <Row key={field} align="flex-start" gap="sm" style={[styles.fact, isCramped && styles.wholeLine]}>
               <Icon name={icon} color="peach" />
               <Stack grow gap="none">
                 <AppText variant="caption" color="muted">
@@ -43,4 +44,5 @@ export function Facts({ profile }: { profile: ProfileDetail }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
   fact: { flexGrow: 1, flexBasis: 140 },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -5,7 +5,7 @@ import { AppText, Button, Notice, Row, SettingsGroup, SettingsRow, Sheet } from 
 import type { FormPartProps } from './FormField';
 import type { ProfileSaving } from './useProfileSaving';
 
-const HALF = { flex: 1 };
+const SHARED_WIDTH = { flexGrow: 1 };
 
 export function SaveButtons({ form, save, saving, failure }: FormPartProps & ProfileSaving): ReactElement {
   const navigation = useAppNavigation();
@@ -28,7 +28,7 @@ export function SaveButtons({ form, save, saving, failure }: FormPartProps & Pro
   return (
     <>
       <Notice tone="error" message={failure} />
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <Button
           variant={offersPublishing ? 'secondary' : 'primary'}
           label={t(
@@ -36,14 +36,14 @@ export function SaveButtons({ form, save, saving, failure }: FormPartProps & Pro
           )}
           loading={saving && saving.state !== 'published'}
           onPress={() => save(state === 'draft' ? 'draft' : undefined)}
-          style={HALF}
+          style={SHARED_WIDTH}
         />
         {offersPublishing && (
           <Button
             label={t('profiles.profileEditor.publish')}
             loading={saving?.state === 'published'}
             onPress={publish}
-            style={HALF}
+            style={SHARED_WIDTH}
           />
         )}
       </Row>

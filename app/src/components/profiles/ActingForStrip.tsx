@@ -1,16 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones } from '../../constants/theme';
+import { colors, largestScale, radius, space, tones } from '../../constants/theme';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { t } from '../../i18n';
-import { AppText, Avatar, Stack, Tappable } from '../common';
+import { AppText, Avatar, Stack, Tappable, useIsCramped } from '../common';
 import { describeRole, isOwnProfile } from './profileRole';
 import { ProfileSwitcher } from './ProfileSwitcher';
+
+const BAR_TEXT = { maxFontSizeMultiplier: largestScale.bar };
 
 /** Says whom the member is acting for, in peach when it is someone else, and opens the switcher. */
 export function ActingForStrip(): ReactElement | null {
   const { profile } = useActiveProfile();
   const [isSwitching, setSwitching] = useState(false);
+  const isCramped = useIsCramped();
   if (!profile) return null;
   const isOwn = isOwnProfile(profile);
   const title = isOwn
@@ -19,16 +22,18 @@ export function ActingForStrip(): ReactElement | null {
   return (
     <>
       <Tappable onPress={() => setSwitching(true)} style={[styles.strip, !isOwn && styles.forAnother]}>
-        <Avatar name={profile.displayName} photoId={profile.photoId} size={36} />
+        {!isCramped && <Avatar name={profile.displayName} photoId={profile.photoId} size={isOwn ? 28 : 36} />}
         <Stack grow gap="none">
-          <AppText variant="label" color={isOwn ? 'text' : 'peach'} numberOfLines={2}>
+          <AppText variant="label" color={isOwn ? 'text' : 'peach'} numberOfLines={2} {...BAR_TEXT}>
             {title}
           </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {describeRole(profile)}
-          </AppText>
+          {!isOwn && !isCramped && (
+            <AppText variant="caption" color="secondary" numberOfLines={1} {...BAR_TEXT}>
+              {describeRole(profile)}
+            </AppText>
+          )}
         </Stack>
-        <AppText variant="label" tone="teal">
+        <AppText variant="label" tone="teal" {...BAR_TEXT}>
           {t('common.actingFor.switch')}
         </AppText>
       </Tappable>
@@ -42,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.md,
     borderWidth: 1,

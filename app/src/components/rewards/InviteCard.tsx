@@ -28,7 +28,14 @@ export function InviteCard({ code, link, ref }: InviteCardProps): ReactElement {
         <AppText variant="caption" color="secondary" center>
           {t('rewards.invite.codeLabel')}
         </AppText>
-        <AppText selectable variant="title" color="peach" center style={styles.code}>
+        <AppText
+          selectable
+          variant="title"
+          color="peach"
+          center
+          maxFontSizeMultiplier={1.2}
+          style={styles.code}
+        >
           {code}
         </AppText>
       </Stack>
