@@ -116,6 +116,7 @@ test('a broker disabled offline is off on that device at once, and on the server
   await button(hers, 'Back').click();
   await openTab(hers, 'Interests');
   await shownText(hers, 'No introductions yet').waitFor();
+  expect(await hers.page.getByRole('tab', { name: /, \d/ }).count()).toBe(0);
 
   await hers.context.setOffline(false);
   await eventually(async () => (await devika.list(api.brokerClients)).length === 0);

@@ -14,13 +14,21 @@ function useQueuedBlocks(): (conversation: Conversation) => Conversation {
   );
   return (conversation) =>
     blocked.some((id) => id === conversation.id || id === conversation.other?.profileId)
-      ? { ...conversation, state: 'closed', other: null }
+      ? { ...conversation, state: 'closed', other: null, unread: 0 }
       : conversation;
 }
 
 export function useConversations(): PagedRead<Conversation> {
   const list = usePagedRead(api.conversations);
   return { ...list, items: list.items.map(useQueuedBlocks()) };
+}
+
+/** The unread messages in chats that a queued block closes. Nothing is read while there is none. */
+export function useUnreadBehindBlocks(): number {
+  const isQueued = useQueuedWrites([api.block]).length > 0;
+  const applyBlocks = useQueuedBlocks();
+  const { items } = usePagedRead(api.conversations, isQueued ? {} : null);
+  return items.reduce((sum, chat) => sum + chat.unread - applyBlocks(chat).unread, 0);
 }
 
 /** The list's copy stands in until the conversation loads, so that any listed chat opens offline. */

@@ -4,8 +4,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Row, Tappable } from '../components/common';
-import { colors, gradients, sizes, space } from '../constants/theme';
+import { colors, gradients, largestScale, sizes, space } from '../constants/theme';
 import { useActiveProfile } from '../hooks/useActiveProfile';
+import { useUnreadBehindBlocks } from '../hooks/useConversations';
+import { useInboxCounts } from '../hooks/useInbox';
 import { useRead } from '../hooks/useRead';
 import { t } from '../i18n';
 import type { TabParams } from './routes';
@@ -23,10 +25,11 @@ const ICONS = {
 function useTabCounts(): Partial<Record<TabName, number>> {
   const { profile } = useActiveProfile();
   const attention = useRead(api.attention).data;
-  const inbox = useRead(api.inboxCounts, profile ? { params: { id: profile.id } } : null).data;
+  const inbox = useInboxCounts(profile?.id);
+  const blockedUnread = useUnreadBehindBlocks();
   return {
-    Interests: inbox && inbox.received + inbox.introductions,
-    Chats: attention?.unreadMessages,
+    Interests: inbox.received + inbox.introductions,
+    Chats: attention && Math.max(attention.unreadMessages - blockedUnread, 0),
     More: attention && attention.requests + attention.brokerRequests,
   };
 }
@@ -66,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={largestScale.bar}
               >
                 {label}
               </AppText>
