@@ -1,6 +1,9 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { choosePhotos } from '../src/services/photos/choosePhotos';
+import { dropPhotoFile } from '../src/services/photos/photoFiles';
+import { signOut } from '../src/services/signOut';
+import { files as onPhone } from './support/standInFiles';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -32,7 +35,7 @@ const photo = (name, changes = {}) => ({
 
 test("a phone's tall HEIC photo is shrunk by its height and becomes a JPEG, and a small one is not enlarged", async () => {
   pick(photo('a.heic', { width: 3024, height: 4032 }), photo('b.png'));
-  expect(await choosePhotos(6)).toEqual({ files: ['file:///a.heic.jpeg', 'file:///b.png.jpeg'], faults: [] });
+  expect(await choosePhotos(6)).toEqual({ files: ['a.heic.jpeg', 'b.png.jpeg'], faults: [] });
   expect(resize.mock.calls).toEqual([[{ height: 1280 }]]);
 });
 
@@ -44,8 +47,18 @@ test('each unusable choice is named, and the others are kept up to the limit', a
     photo('b.jpg'),
   );
   const { files, faults } = await choosePhotos(1);
-  expect(files).toEqual(['file:///a.jpg.jpeg']);
+  expect(files).toEqual(['a.jpg.jpeg']);
   expect(faults.join(' ')).toMatch(/broken.jpg is not a picture.*huge.jpg is over 15 MB.*can have 6 photos/);
+});
+
+test('a photo waits outside the cache until it is sent, and signing out leaves no copy', async () => {
+  pick(photo('a.jpg'), photo('b.jpg'));
+  const { files } = await choosePhotos(6);
+  await dropPhotoFile(files[0]);
+  expect([...onPhone]).toEqual(['file:///documents/unsent-photos/b.jpg.jpeg']);
+  onPhone.add('file:///cache/ImagePicker/b.jpg');
+  signOut();
+  expect([...onPhone]).toEqual([]);
 });
 
 test('closing the picker is no fault', async () => {

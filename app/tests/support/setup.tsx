@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
 import { readCache } from '../../src/services/api/readCache';
 import { setOnline } from '../../src/services/connectivity';
 import { flushOutbox } from '../../src/services/outbox/delivery';
 import { useOverlays } from '../../src/store/overlays';
 import { forgetAccount } from '../../src/store/session';
+import { files } from './standInFiles';
 import { server } from './standInServer';
 import { standInSocket } from './standInSocket';
 
@@ -39,10 +41,24 @@ jest.mock('expo-linking', () => ({
 jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() }),
 }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-file-system', () => require('./standInFiles'));
 jest.mock('socket.io-client', () => ({ io: () => require('./standInSocket').standInSocket }));
 jest.mock('@gorhom/bottom-sheet', () => require('./standInSheet'));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: (props) => {
+    const { FlatList } = require('react-native');
+    // Nothing is laid out here, so all rows are drawn at once and none by a timer.
+    return <FlatList {...props} initialNumToRender={100} updateCellsBatchingPeriod={60_000} />;
+  },
+}));
+
+// The cache tells components of a reply from a timer, between a test's own steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
   cleanup();
@@ -50,6 +66,7 @@ afterEach(async () => {
   await flushOutbox();
   readCache.clear();
   useOverlays.setState({ dialog: null, toast: null });
+  files.clear();
   server.reset();
   standInSocket.reset();
   setOnline(true);

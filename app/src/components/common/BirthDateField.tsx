@@ -1,5 +1,5 @@
 import { spellOutDate } from '@matchmaking/contract';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -15,8 +15,15 @@ export function BirthDateField({ value, onChange, ...field }: BirthDateFieldProp
   const [isPicking, setPicking] = useState(false);
   const [today] = useState(() => new Date());
   const shown = value ? spellOutDate(value) : t('common.date.choose');
-  // Android's picker is a dialog with its own buttons; iOS's wheels sit in the page.
-  const isInline = Platform.OS === 'ios';
+  const picker = {
+    mode: 'date',
+    display: 'spinner',
+    // Noon keeps the day through any historical change of clocks.
+    value: value ? dayjs(value).hour(12).toDate() : today,
+    minimumDate: dayjs(EARLIEST_BIRTH_DATE).toDate(),
+    maximumDate: today,
+    onValueChange: (_event: unknown, picked: Date) => onChange(toCalendarDate(picked)),
+  } as const;
   return (
     <Field {...field}>
       <Tappable
@@ -24,7 +31,9 @@ export function BirthDateField({ value, onChange, ...field }: BirthDateFieldProp
         aria-valuetext={shown}
         onPress={() => {
           Keyboard.dismiss();
-          setPicking(!isPicking);
+          // As a component, Android's dialog would turn its wheels back whenever the screen is drawn again.
+          if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+          else setPicking(!isPicking);
         }}
         style={[
           inputStyles.box,
@@ -36,23 +45,10 @@ export function BirthDateField({ value, onChange, ...field }: BirthDateFieldProp
         <AppText color={value ? 'text' : 'muted'}>{shown}</AppText>
       </Tappable>
       {isPicking && (
-        <DateTimePicker
-          mode="date"
-          display="spinner"
-          themeVariant="dark"
-          // Noon keeps the day through any historical change of clocks.
-          value={value ? dayjs(value).hour(12).toDate() : today}
-          minimumDate={dayjs(EARLIEST_BIRTH_DATE).toDate()}
-          maximumDate={today}
-          onDismiss={() => setPicking(false)}
-          onValueChange={(_event, picked) => {
-            setPicking(isInline);
-            onChange(toCalendarDate(picked));
-          }}
-        />
-      )}
-      {isPicking && isInline && (
-        <Button variant="quiet" label={t('common.done')} onPress={() => setPicking(false)} />
+        <>
+          <DateTimePicker {...picker} themeVariant="dark" />
+          <Button variant="quiet" label={t('common.done')} onPress={() => setPicking(false)} />
+        </>
       )}
     </Field>
   );

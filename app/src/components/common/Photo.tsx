@@ -24,7 +24,15 @@ const AuthorisedImage = memo(function AuthorisedImage({
     uri: `${settings.apiUrl}/photos/${photoId}?size=${quality}`,
     headers: { Authorization: `Bearer ${token}` },
   };
-  return <Image source={source} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={source}
+      accessibilityLabel=""
+      contentFit="cover"
+      cachePolicy="memory-disk"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 });
 
 function initialsOf(name: string): string {
