@@ -28,13 +28,14 @@ interface CallOptions {
   idempotencyKey?: string;
   /** The multipart body of an upload route. */
   form?: FormData;
+  signal?: AbortSignal;
 }
 
 /** Sends one request and checks its reply against the contract. It throws only `ApiError`. */
 export async function request(
   route: Route,
   input: AnyInput = {},
-  { idempotencyKey, form }: CallOptions = {},
+  { idempotencyKey, form, signal }: CallOptions = {},
 ): Promise<unknown> {
   const token = route.access === 'open' ? null : useSession.getState().token;
   const response = await http
@@ -42,6 +43,7 @@ export async function request(
       method: route.method,
       url: pathOf(route, input.params),
       params: input.query,
+      signal,
       data: route.method === 'GET' || route.method === 'DELETE' ? undefined : (form ?? input.body ?? {}),
       headers: {
         Authorization: token && `Bearer ${token}`,
@@ -52,6 +54,8 @@ export async function request(
     })
     .catch(() => undefined);
 
+  // A request that was called off says nothing about the network.
+  if (signal?.aborted) throw new ApiError('failed');
   if (!response) return fail(new ApiError('unreachable'), token);
   if (response.status >= 300) return fail(ApiError.fromResponse(response.status, response.data), token);
   setOnline(true);

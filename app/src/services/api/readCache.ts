@@ -1,5 +1,5 @@
 import { DAY_MS, type Route, type Topic } from '@matchmaking/contract';
-import { QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import type { ApiError } from './ApiError';
 import type { AnyInput } from './client';
 
@@ -20,6 +20,20 @@ export const readCache = new QueryClient({
       refetchOnWindowFocus: false,
     },
   },
+});
+
+const KEPT_PAGES = 2;
+
+/** Cuts a long list down to its top, and leaves any other read as it is. */
+export function firstPagesOf(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  return pages ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams?.slice(0, KEPT_PAGES) } : data;
+}
+
+// A list opens at its top again, where fetching all that was once scrolled through would be wasted.
+readCache.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && query.getObserversCount() === 0)
+    query.setState({ data: firstPagesOf(query.state.data) });
 });
 
 /** Topic first, so that a key's prefix names a family of reads, a route, or one resource. */

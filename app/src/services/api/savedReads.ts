@@ -1,31 +1,25 @@
 import { DAY_MS } from '@matchmaking/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { useSession } from '../../store/session';
 import { ApiError } from './ApiError';
-import { readCache } from './readCache';
+import { firstPagesOf, readCache } from './readCache';
 
 // Android reads at most 2 MB in one item and holds 6 MB in all, and a character can take three bytes.
 const SAVED_CHARACTERS = 600_000;
-const SAVED_PAGES = 3;
 const NEEDED_TO_START: unknown[] = ['me', 'profiles'];
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
 function trimmed(read: SavedRead): SavedRead {
-  const { pages, pageParams } = read.state.data as Partial<InfiniteData<unknown>>;
-  const data = pages
-    ? { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams?.slice(0, SAVED_PAGES) }
-    : read.state.data;
   return {
     ...read,
     state: {
       ...read.state,
-      data,
+      data: firstPagesOf(read.state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,
