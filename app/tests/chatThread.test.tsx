@@ -34,7 +34,7 @@ test('a message that arrives while the app is in the background is read only on 
     lastActivityAt: '2027-01-05T12:00:00Z',
   });
   const receipts = jest.fn();
-  standInSocket.on('message:read', receipts);
+  standInSocket.connect().on('message:read', receipts);
   AppState.currentState = 'background';
   renderScreen(ChatThread, { conversationId: 'chat' });
   await screen.findByText('Text 1', {}, { timeout: 10_000 });

@@ -1,7 +1,10 @@
 import { api } from '@matchmaking/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useIsHidden } from '../src/hooks/useOutboxEntries';
+import { refreshTopics } from '../src/services/api/readCache';
+import { setOnline } from '../src/services/connectivity';
+import { startLiveUpdates } from '../src/services/liveUpdates';
 import { queueMessage, queueWrite } from '../src/services/outbox';
 import { flushOutbox } from '../src/services/outbox/delivery';
 import { useOutbox } from '../src/services/outbox/entries';
@@ -111,6 +114,24 @@ test('a block hides the profile at once and is sent first', async () => {
   expect([result.current('ravi'), result.current('asha')]).toEqual([true, false]);
   await act(reconnect);
   expect(arrivals()).toEqual(['block', 'sendInterest']);
+});
+
+test('a delivered block goes on hiding the profile until the lists can be fetched again', async () => {
+  server.answer(api.conversations, { items: [], nextCursor: null });
+  const stop = startLiveUpdates('token');
+  server.answer(api.block, () => {
+    server.offline = true;
+    return { id: 'b1' };
+  });
+  await blockRavi();
+  await refreshTopics(api.block.changes);
+  expect(entries()).toMatchObject([{ status: 'sent', hides: ['ravi'] }]);
+
+  server.offline = false;
+  setOnline(true);
+  await waitFor(() => expect(entries()).toEqual([]));
+  expect(server.requestsTo(api.block)).toHaveLength(1);
+  stop();
 });
 
 test('enabling and then disabling a broker offline ends disabled', async () => {

@@ -10,7 +10,10 @@ import { openSocket, reconnectNow, socket } from './realtime';
 function catchUp(): void {
   reconnectNow();
   // The queue goes first, so that what is read next already reflects it.
-  void flushOutbox().then(() => refreshReads());
+  void flushOutbox().then(() => {
+    retireDelivered();
+    return refreshReads();
+  });
 }
 
 function onConnect(): void {

@@ -64,5 +64,6 @@ export async function transmitMessage(payload: MessageSend): Promise<Message> {
 }
 
 export function markRead(payload: MessageRead): void {
-  socket.emit('message:read', payload);
+  // Buffered, it could go out on the next member's connection.
+  if (socket.connected) socket.emit('message:read', payload);
 }

@@ -57,7 +57,7 @@ async function retire(entry: QueuedWrite): Promise<void> {
   changeEntries(({ id }) => id === entry.id, { status: 'sent' });
   if (entry.hides) dropReadsMentioning(entry.hides);
   await refreshTopics(route.changes);
-  discardEntry(entry.id);
+  if (isOnline()) discardEntry(entry.id);
 }
 
 async function deliver(entry: OutboxEntry): Promise<void> {
@@ -132,7 +132,7 @@ export function flushOutbox(): Promise<void> {
   return pass;
 }
 
-/** Finishes the writes that were delivered just before the app was last closed. */
+/** Finishes the writes that were delivered just before the app was closed or the network went. */
 export function retireDelivered(): void {
   for (const entry of useOutbox.getState().entries) {
     if (entry.kind === 'write' && entry.status === 'sent') void retire(entry);
