@@ -48,8 +48,9 @@ test('signing out leaves nothing that was read on the device', async () => {
   await waitFor(async () => expect(await savedReads()).not.toContain(member.name));
 });
 
-test('an invite link leaves its code for sign-up', async () => {
-  useLinkingURL.mockReturnValue('matchmaking://join?ref=ASHA1234');
+test.each(['join', 'not a host:x'])('an invite link to %s leaves its code for sign-up', async (place) => {
+  useSession.setState({ referralCode: null });
+  useLinkingURL.mockReturnValue(`matchmaking://${place}?ref=ASHA1234`);
   render(<App />);
   await waitFor(() => expect(useSession.getState().referralCode).toBe('ASHA1234'));
 });

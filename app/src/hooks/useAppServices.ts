@@ -45,7 +45,8 @@ export function useAppServices(): void {
   }, [isOnline]);
 
   useEffect(() => {
-    const referralCode = link && new URL(link).searchParams.get('ref');
+    // Any app can open this one with a link that `new URL` would throw on.
+    const referralCode = new URLSearchParams(link?.split(/[?#]/)[1]).get('ref');
     if (referralCode) useSession.setState({ referralCode });
   }, [link]);
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { t } from '../../i18n';
 import { signOut } from '../../services/signOut';
 import { goToStep, type JoiningStep } from '../../store/onboarding';
@@ -21,6 +22,7 @@ async function leave(): Promise<void> {
 
 export function StepHeader({ step }: { step: JoiningStep }): ReactElement {
   const { number, before } = PLACES[step];
+  useAndroidBack(before && (() => goToStep(before)));
   return (
     <Row gap="lg">
       {before ? (
