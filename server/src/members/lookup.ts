@@ -1,7 +1,8 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { lockNumbers } from '../access/locks';
-import { notFound } from '../platform/refusal';
+import { notFound, signedOut } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import type { MemberWork } from './member';
 import { members } from './tables';
 
 export type Account = typeof members.$inferSelect;
@@ -34,4 +35,9 @@ export async function numberKeysOf(work: Work, memberId: string): Promise<string
     .from(members)
     .where(eq(members.id, memberId));
   return found.map(({ key }) => key);
+}
+
+/** For a write that starts something new, under the member's lock: they may have left since their token was read. */
+export async function requireStillActive(work: MemberWork): Promise<void> {
+  if ((await accountOf(work, work.member.id)).status !== 'active') throw signedOut();
 }

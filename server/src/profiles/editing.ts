@@ -10,6 +10,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { actFor, type Acting } from '../access/acting';
 import { lockNumbers, lockProfiles } from '../access/locks';
 import { holdProfilesOf, requireAdult } from '../auth/adults';
+import { requireStillActive } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { announceProfiles } from '../members/notify';
 import { only } from '../platform/database/statement';
@@ -40,6 +41,7 @@ export async function createProfile(work: MemberWork, form: NewProfile): Promise
   const { subjectKey, birthDate } = subjectOf(work, form);
   if (form.state === 'published') requirePublishable(form);
   await lockNumbers(work, [member.numberKey, subjectKey]);
+  await requireStillActive(work);
 
   const twin = and(
     eq(profiles.holderId, member.id),

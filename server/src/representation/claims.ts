@@ -9,6 +9,7 @@ import { handOverApproaches } from '../approaches/lifecycle';
 import { requireAdult } from '../auth/adults';
 import { handOverDisablings } from '../brokers/disabling';
 import { handOverConversations } from '../chat/threads';
+import { requireStillActive } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
 import { members } from '../members/tables';
@@ -97,6 +98,7 @@ async function handOver(
 
 async function lockProfileMadeForMe(work: MemberWork, id: string): Promise<ProfileFacts> {
   await lockProfiles(work, [id]);
+  await requireStillActive(work);
   const profile = (await examine(work, [id])).get(id);
   const isForMe = profile?.subjectKey === work.member.numberKey && profile.relation !== 'self';
   if (!isForMe || !profile.holderActive || (await isBlockedWith(work, profile.holderKey))) throw notFound();

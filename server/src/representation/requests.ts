@@ -5,7 +5,7 @@ import { isBlockedWith } from '../access/blocked';
 import { lockNumbers, lockProfiles } from '../access/locks';
 import { requireAdult } from '../auth/adults';
 import { disabledBrokers } from '../brokers/tables';
-import { accountWithNumber } from '../members/lookup';
+import { accountWithNumber, requireStillActive } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
 import { members } from '../members/tables';
@@ -46,6 +46,7 @@ export async function requestRepresentation(
   const askedKey = work.services.secrets.numberKey(phoneHash);
   if (askedKey === member.numberKey) throw invalid('phoneHash', 'That is your own number.');
   await lockNumbers(work, [member.numberKey, askedKey]);
+  await requireStillActive(work);
   await admitNewClient(work, role);
 
   const account = await accountWithNumber(work, askedKey);

@@ -1,11 +1,17 @@
-import { api, LIMITS } from '@matchmaking/contract';
+import { api, LIMITS, newProfile } from '@matchmaking/contract';
 import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { authenticate } from '../../src/auth/sessions';
+import { transact } from '../../src/platform/work';
+import { createProfile } from '../../src/profiles/editing';
+import { claimProfile } from '../../src/representation/claims';
+import { requestRepresentation } from '../../src/representation/requests';
 import { brokered, chatting, matched, say, transcript } from '../chat/couples';
 import { Moderator } from '../moderation/moderator';
 import { stockCard } from '../rewards/stock';
 import { bornAgo, useWorld, type Person } from '../support';
+import { publishFor } from '../support/scenes';
 
 const world = useWorld();
 
@@ -239,5 +245,25 @@ test('after erasure, no table or photo holds anything of the member but the hash
   const moderator = await Moderator.signedIn(world);
   for (const path of [`/reports/${reportId}`, '/', '/audit']) {
     expect((await moderator.open(path)).html).toContain('Erased member');
+  }
+});
+
+test('writes that were on their way when the account was deleted leave nothing behind', async () => {
+  const [mother, leaver] = [await world.join('Sunita'), await world.join('Rohan')];
+  const { services } = world;
+  const session = (await authenticate(services, leaver.token!))!;
+  await leaver.call(api.deleteMe);
+  const { profileId } = await publishFor(mother, leaver, 'male');
+
+  const lateWrites = [
+    (work) => createProfile(work, newProfile.parse(leaver.profileForm('male'))),
+    (work) => claimProfile(work, profileId, false),
+    (work) => requestRepresentation(work, mother.hash, 'helper'),
+  ];
+  for (const write of lateWrites) {
+    const late = transact(services, (work) =>
+      write({ ...work, member: session.member, sessionId: session.id }),
+    );
+    await expect(late).rejects.toMatchObject({ status: 401 });
   }
 });

@@ -274,3 +274,36 @@ details form {
   padding: 0.75rem 0 0.25rem;
   color: var(--soft);
 }
+
+/* A phone has no room for columns: each row becomes a list of labelled lines. */
+@media (max-width: 40rem) {
+  thead {
+    display: none;
+  }
+  table,
+  tbody,
+  tr {
+    display: block;
+  }
+  tr {
+    padding: 0.75rem 1rem;
+  }
+  tr + tr {
+    border-top: 1px solid var(--line);
+  }
+  td {
+    display: flex;
+    align-items: center;
+    gap: 0.5rem;
+    padding: 0.125rem 0;
+    border: 0;
+  }
+  td::before {
+    flex: 0 0 6.5rem;
+    color: var(--faint);
+    content: attr(data-label);
+  }
+  td a {
+    padding: 0.625rem 0;
+  }
+}
