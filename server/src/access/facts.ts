@@ -1,6 +1,6 @@
 import type { ApproachKind, DelegateRole, MarkKind } from '@matchmaking/contract';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { statement, type Statement } from '../platform/database/statement';
+import { sql, type SQL } from 'drizzle-orm';
+import { anyOf, statement, type Statement } from '../platform/database/statement';
 import type { ProfileRow } from '../profiles/tables';
 import { hasDisabled } from './predicates';
 
@@ -51,11 +51,6 @@ type Values<Params> = Record<keyof Params, SQL | ReturnType<typeof sql.placehold
 
 // Most members have no row at all in most of the tables below. So each is asked once about the viewer's
 // side, where the answer is at hand, before or instead of once for every profile, where it is not.
-
-/** Hides the list's length from the planner, which would otherwise plan anew for each short one. */
-function anyOf(list: SQLWrapper, type: 'uuid' | 'int'): SQL {
-  return sql`any((select ${list}::${sql.raw(type)}[])::${sql.raw(type)}[])`;
-}
 
 /** `answer`, or null without working it out if `rows` has none. */
 function ifAny(rows: SQL, answer: SQL): SQL {
@@ -142,5 +137,5 @@ export const factsForActing = statement<
     from profiles p
     join members h on h.id = p.holder_id
     join members viewer on viewer.id = ${params.viewerId} and viewer.status = 'active'
-    where p.id = ${anyOf(params.ids, 'uuid')} and p.state <> 'removed'`,
+    where p.id = ${anyOf(params.ids)} and p.state <> 'removed'`,
 );
