@@ -3,6 +3,7 @@ import { api } from '@matchmaking/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { openS3Store } from '../../src/platform/photos/s3-store';
 import { readSettings } from '../../src/platform/settings';
+import { eventually } from '../support/eventually';
 import { Person } from '../support/person';
 import { programs } from '../support/programs';
 import { startSeaweed } from '../support/seaweed';
@@ -18,7 +19,13 @@ describe.runIf(programs.weed)('photos in an S3-compatible store', () => {
   test('are stored, read, removed and listed past the first page', async () => {
     const store = await openS3Store(readSettings(await seaweed.bucket('listing')).s3);
     const names = Array.from({ length: 1010 }, (_, n) => `${n}.jpg`);
-    for (const name of names) await store.put(name, Buffer.from(name));
+    // On a busy machine SeaweedFS can stall past the store's timeout while it makes a new volume.
+    const stored = (name) =>
+      store.put(name, Buffer.from(name)).then(
+        () => true,
+        () => false,
+      );
+    for (const name of names) await eventually(() => stored(name), name, 120_000);
     expect(String(await store.get('7.jpg'))).toBe('7.jpg');
 
     await store.remove('0.jpg');
