@@ -87,19 +87,20 @@ test('filters narrow the feed, outlast a restart, and can be cleared one by one'
   const youngest = page.getByRole('slider', { name: 'Youngest age' });
   await youngest.waitFor();
   await visit.screenshot('feed-filters');
-  const track = (await youngest.boundingBox())!;
-  const drag = async (from: number, to: number) => {
+  const oldest = page.getByRole('slider', { name: 'Oldest age' });
+  const drag = async (slider: typeof oldest, from: number, to: number) => {
+    const track = (await slider.boundingBox())!;
     const xOf = (age: number) => track.x + 10 + ((track.width - 20) * (age - 18)) / 52;
     await page.mouse.move(xOf(from), track.y + track.height / 2);
     await page.mouse.down();
     await page.mouse.move(xOf(to), track.y + track.height / 2, { steps: 4 });
     await page.mouse.up();
   };
-  await drag(18, 30);
-  await drag(70, 20);
+  await drag(oldest, 70, 25);
+  await drag(youngest, 18, 30);
   await shown(page, /^30 years$/).waitFor();
-  await drag(31, 44);
-  await page.getByRole('slider', { name: 'Oldest age' }).press('ArrowRight');
+  await drag(oldest, 30, 44);
+  await oldest.press('ArrowRight');
   await shown(page, '30 to 45 years').waitFor();
   await field(page, 'City').fill('banga');
   await visit.screenshot('feed-filters-chosen');
@@ -131,7 +132,9 @@ test('marks can be undone at once, or later from their lists', async () => {
   const { page } = visit;
   await button(page, 'Shortlist: Bharat').click();
   await button(page, 'Shortlisted: Bharat').waitFor();
-  await button(page, 'Not interested: Bharat').click();
+  await button(page, 'More about Bharat').click();
+  await button(page, /^Not interested/).click();
+  await untilSheetCloses(page);
   await expect.poll(() => namesShown(page), SOON).toEqual(['Chirag', 'Dev']);
   await visit.screenshot('feed-undo');
   await button(page, 'Undo').click();

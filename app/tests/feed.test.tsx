@@ -51,7 +51,8 @@ test('a mark and its undoing show at once while offline, and are sent in order',
   server.answer(api.setMark);
   server.answer(api.clearMark);
   openFeed();
-  const notInterested = await screen.findByRole('button', { name: 'Not interested: Ravi' });
+  fireEvent.press(await screen.findByRole('button', { name: 'More about Ravi' }));
+  const notInterested = await screen.findByText('Not interested');
   server.offline = true;
   await act(async () => fireEvent.press(notInterested));
   expect(screen.queryByText('Ravi, 30')).toBeNull();
@@ -73,16 +74,20 @@ test('a broker is offered neither marks nor publishing, but can report', async (
   openFeed({ role: 'broker', consent: 'approved', state: 'paused', actsAsBroker: true, powers: ['browse'] });
   fireEvent.press(await screen.findByRole('button', { name: 'More about Ravi' }));
   expect(await screen.findByText('Report Ravi')).toBeTruthy();
-  expect(screen.getByText('This profile is paused')).toBeTruthy();
-  expect(screen.queryByText(/Shortlist|Not interested|Review and publish/)).toBeNull();
+  const behindSheetToo = { includeHiddenElements: true };
+  expect(screen.getByText('This profile is paused', behindSheetToo)).toBeTruthy();
+  expect(screen.queryByText(/Not interested|Review and publish/, behindSheetToo)).toBeNull();
+  expect(screen.queryByLabelText(/Shortlist/, behindSheetToo)).toBeNull();
 });
 
-test("the phone's two sliders set one age range, and an end left alone sets no limit", async () => {
+test("the phone's two sliders never cross, and the end of the track sets no limit", async () => {
   server.answer(api.feed, page(ravi));
   openFeed();
   fireEvent.press(await screen.findByRole('button', { name: 'Filters' }));
-  fireEvent(await screen.findByLabelText('Youngest age'), 'valueChange', 27);
-  expect(screen.getByLabelText('Oldest age').props.lowerLimit).toBe(27);
+  fireEvent(await screen.findByLabelText('Youngest age'), 'valueChange', 35);
+  fireEvent(screen.getByLabelText('Oldest age'), 'valueChange', 27);
+  expect(screen.getByText('27 years')).toBeTruthy();
+  fireEvent(screen.getByLabelText('Oldest age'), 'valueChange', 70);
   fireEvent.press(screen.getByRole('button', { name: 'Show profiles' }));
   await waitFor(() => expect(server.requestsTo(api.feed).at(-1).query).toEqual({ ageMin: 27 }));
 });

@@ -6,6 +6,8 @@ import type { BrowserContext, Page } from 'playwright-core';
 import { expect } from 'vitest';
 import type { Person } from '../../server/tests/support';
 
+const SMALLEST_TARGET = 44;
+const CONTROLS = `button, input, textarea, ${['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'].map((role) => `[role=${role}]`).join()}`;
 const GRAVE = ['serious', 'critical'];
 /** Chromium reports every refusal and every request made offline. The app's handling of them is what is tested. */
 const FAILED_REQUEST = /^Failed to load resource|^WebSocket connection to/;
@@ -26,8 +28,8 @@ export class Visit {
     });
   }
 
-  /** Opens the app with this person's token stored, as after signing in on this device. */
-  async signInAs(person: Person, { onboarded = true } = {}) {
+  /** Stores this person's token, as after signing in on this device. */
+  async storeSession(person: Person, { onboarded = true } = {}) {
     if (onboarded) await person.call(api.updateMe, { body: { onboarded } });
     const { token, userId } = person;
     const state = { token, scope: 'member', userId, dataOwnerId: userId, referralCode: null };
@@ -35,11 +37,15 @@ export class Visit {
     await this.page.evaluate(
       `localStorage.setItem('session', ${JSON.stringify(JSON.stringify({ state, version: 0 }))})`,
     );
+  }
+
+  async signInAs(person: Person, options?: { onboarded?: boolean }) {
+    await this.storeSession(person, options);
     await this.page.goto('/');
     return this;
   }
 
-  /** Saves `e2e/screenshots/NAME.png`, and fails on any serious or critical finding of axe. */
+  /** Saves `e2e/screenshots/NAME.png`, and fails on a small control or a serious or critical finding of axe. */
   async screenshot(name: string) {
     await this.page.evaluate('document.fonts.ready');
     await this.#untilStill();
@@ -52,6 +58,20 @@ export class Visit {
         nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
       );
     expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+    expect.soft(await this.#smallControls(), `targets of ${name}`).toEqual([]);
+  }
+
+  #smallControls() {
+    return this.page
+      .locator(CONTROLS)
+      .filter({ visible: true })
+      .evaluateAll(
+        (controls: HTMLElement[], least) =>
+          controls
+            .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
+            .map((one) => `${one.ariaLabel ?? one.innerText}: ${one.offsetWidth}×${one.offsetHeight}`),
+        SMALLEST_TARGET,
+      );
   }
 
   /** Half-faded text would be misjudged for contrast. A spinner never stops, so this gives up after a few looks. */

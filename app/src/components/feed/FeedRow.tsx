@@ -1,140 +1,85 @@
 import type { FeedCard } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { colors, sizes, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { t } from '../../i18n';
-import {
-  AppText,
-  Avatar,
-  Card,
-  Chip,
-  Icon,
-  IconButton,
-  Row,
-  Stack,
-  Tappable,
-  type IconName,
-} from '../common';
+import { AppText, Avatar, Card, Chip, IconButton, Row, Stack, Tappable, useIsCramped } from '../common';
 import { StandingChip } from '../profiles/StandingChip';
 
-const LARGEST_PHOTO = 112;
-const PHOTO_SHARE_OF_WIDTH = 0.28;
+const SMALL_PHONE = 360;
+const LARGEST_PHOTO = 104;
+const PHOTO_SHARE_OF_WIDTH = 0.24;
 
 function pathHint({ degree, connectorCount: count }: FeedCard): string {
   if (degree === 1) return t('profiles.hint.direct');
   return count > 0 ? t('common.mutualContacts', { count }) : t('profiles.hint.network');
 }
 
-interface QuickMarkProps {
-  icon: IconName;
-  label: string;
-  name: string;
-  isOn?: boolean;
-  onPress: () => void;
-}
-
-function QuickMark({ icon, label, name, isOn, onPress }: QuickMarkProps): ReactElement {
-  const color = isOn ? 'peach' : 'secondary';
-  return (
-    <Tappable
-      aria-label={t('profiles.marks.forName', { action: label, name })}
-      onPress={onPress}
-      style={styles.mark}
-    >
-      <Icon name={icon} color={color} size={sizes.iconSmall} />
-      <AppText variant="small" color={color}>
-        {label}
-      </AppText>
-    </Tappable>
-  );
-}
-
 interface FeedRowProps {
   card: FeedCard;
-  /** Left out for a broker, who keeps no marks for a client. */
-  marking?: { isShortlisted: boolean; onShortlist: () => void; onNotInterested: () => void };
   onOpen: () => void;
+  /** Left out for a broker, who keeps no marks for a client. */
+  onShortlist?: () => void;
   onMore: () => void;
 }
 
-export function FeedRow({ card, marking, onOpen, onMore }: FeedRowProps): ReactElement {
-  const { firstName: name, age, city, occupation, degree } = card;
-  const photoSize = Math.min(LARGEST_PHOTO, Math.round(useWindowDimensions().width * PHOTO_SHARE_OF_WIDTH));
-  const more = (
-    <IconButton
-      plain
-      tone="neutral"
-      icon="ellipsis-horizontal"
-      label={t('profiles.marks.more', { name })}
-      onPress={onMore}
-    />
-  );
+export function FeedRow({ card, onOpen, onShortlist, onMore }: FeedRowProps): ReactElement {
+  const { firstName: name, age, city, occupation, degree, standing } = card;
+  const isCramped = useIsCramped();
+  const { width } = useWindowDimensions();
+  const photoSize = Math.min(LARGEST_PHOTO, Math.round(width * PHOTO_SHARE_OF_WIDTH));
+  const action = t(standing.shortlisted ? 'profiles.marks.shortlisted' : 'profiles.marks.shortlist');
   return (
     <Card style={styles.card}>
-      <Row gap="none">
-        <Tappable onPress={onOpen} style={styles.person}>
-          <Avatar name={name} photoId={card.photoId} size={photoSize} />
-          <Stack grow gap="xs" align="flex-start">
-            <Row wrap gap="none" style={styles.nameLine}>
-              <AppText variant="heading" numberOfLines={2}>
-                {t('profiles.nameAndAge', { name, age })}
-              </AppText>
-              <Chip label={t(`common.degree.${degree}`)} />
-            </Row>
-            <AppText variant="small" tone="teal">
-              {pathHint(card)}
+      <Tappable onPress={onOpen} style={[styles.person, !isCramped && styles.beside]}>
+        <Avatar name={name} photoId={card.photoId} size={isCramped ? LARGEST_PHOTO : photoSize} />
+        <Stack grow={!isCramped} gap="xs" align="flex-start">
+          <Row wrap gap="none" style={styles.nameLine}>
+            <AppText variant={width < SMALL_PHONE ? 'strong' : 'heading'} numberOfLines={3}>
+              {t('profiles.nameAndAge', { name, age })}
             </AppText>
-            <AppText variant="small" color="secondary" numberOfLines={2} style={styles.line}>
-              {[city, occupation].filter(Boolean).join(' · ')}
+            <Chip label={t(`common.degree.${degree}`)} />
+          </Row>
+          <AppText variant="small" tone="teal">
+            {pathHint(card)}
+          </AppText>
+          <AppText variant="small" color="secondary" numberOfLines={2}>
+            {[city, occupation].filter(Boolean).join(' · ')}
+          </AppText>
+          {card.managedByFamily && (
+            <AppText variant="caption" color="muted">
+              {t('profiles.managedByFamily')}
             </AppText>
-            {card.managedByFamily && (
-              <AppText variant="caption" color="muted">
-                {t('profiles.managedByFamily')}
-              </AppText>
-            )}
-            <StandingChip status={card.standing.status} />
-          </Stack>
-        </Tappable>
-        {!marking && more}
-      </Row>
-      {marking && (
-        <Row gap="none" style={styles.marks}>
-          <QuickMark
-            icon={marking.isShortlisted ? 'bookmark' : 'bookmark-outline'}
-            label={t(marking.isShortlisted ? 'profiles.marks.shortlisted' : 'profiles.marks.shortlist')}
-            name={name}
-            isOn={marking.isShortlisted}
-            onPress={marking.onShortlist}
+          )}
+          <StandingChip status={standing.status} />
+        </Stack>
+      </Tappable>
+      <Stack gap="none" style={styles.buttons}>
+        {onShortlist && (
+          <IconButton
+            plain
+            tone={standing.shortlisted ? 'peach' : 'neutral'}
+            icon={standing.shortlisted ? 'bookmark' : 'bookmark-outline'}
+            label={t('profiles.marks.forName', { action, name })}
+            onPress={onShortlist}
           />
-          <QuickMark
-            icon="eye-off-outline"
-            label={t('profiles.marks.not_interested')}
-            name={name}
-            onPress={marking.onNotInterested}
-          />
-          {more}
-        </Row>
-      )}
+        )}
+        <IconButton
+          plain
+          tone="neutral"
+          icon="ellipsis-vertical"
+          label={t('profiles.marks.more', { name })}
+          onPress={onMore}
+        />
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  person: { gap: space.md, padding: space.md },
+  beside: { flexDirection: 'row', alignItems: 'center', marginRight: space.xxxl },
   nameLine: { maxWidth: '100%', columnGap: space.sm },
-  line: { maxWidth: '100%' },
-  marks: {
-    paddingHorizontal: space.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
-  mark: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-  },
+  buttons: { position: 'absolute', top: space.xs, right: 0 },
 });

@@ -24,6 +24,7 @@ export function NobodyInNetwork(): ReactElement {
 /** A profile would show no one while the network is empty, so then the network comes first. */
 export function NoProfileYet(): ReactElement {
   const navigation = useAppNavigation();
+  const shareInvite = useShareInvite();
   const network = useRead(api.networkSummary);
   const hasSynced = Boolean(useRead(api.me).data?.lastSyncedAt);
   const create = {
@@ -45,6 +46,7 @@ export function NoProfileYet(): ReactElement {
       title={t('profiles.feed.noProfileTitle')}
       message={t('profiles.feed.noProfileMessage')}
       action={create}
+      secondaryAction={{ label: t('profiles.feed.invite'), onPress: shareInvite }}
     />
   );
 }

@@ -10,32 +10,51 @@ import { TermField } from './TermField';
 const ANY = 'any';
 const INPUT_PAUSE_MS = 400;
 
-interface FilterFormProps {
+interface FilterSheetProps {
+  visible: boolean;
   filters: FeedFilters;
   /** Called whenever the member pauses, so that however the sheet closes, nothing chosen is lost. */
   onApply: (filters: FeedFilters) => void;
   onClose: () => void;
 }
 
-function FilterForm({ filters, onApply, onClose }: FilterFormProps): ReactElement {
-  const [values, setValues] = useState(filters);
+export function FilterSheet({ visible, filters, onApply, onClose }: FilterSheetProps): ReactElement {
+  const [typed, setTyped] = useState<FeedFilters>();
+  const values = typed ?? filters;
   const applySoon = useDebouncedCallback(onApply, INPUT_PAUSE_MS);
   useEffect(() => () => applySoon.flush(), [applySoon]);
 
   const faults = feedFilters.safeParse(values).error?.issues ?? [];
   const any = { value: ANY, label: t('profiles.filters.any') } as const;
   const change = (chosen: FeedFilters): void => {
-    setValues(chosen);
+    setTyped(chosen);
     const { data } = feedFilters.safeParse(chosen);
     if (data) applySoon(withoutBlanks(data));
   };
   const finish = (): void => {
     applySoon.flush();
+    setTyped(undefined);
     onClose();
   };
+  const buttons = (
+    <Row wrap gap="sm">
+      <Button
+        variant="secondary"
+        label={t('profiles.filters.reset')}
+        onPress={() => change({})}
+        style={{ flexGrow: 1 }}
+      />
+      <Button
+        label={t('profiles.filters.apply')}
+        disabled={faults.length > 0}
+        onPress={finish}
+        style={{ flexGrow: 4 }}
+      />
+    </Row>
+  );
   return (
-    <>
-      <AgeRange ages={values} onChange={(end, age) => change({ ...values, [end]: age })} />
+    <Sheet visible={visible} onClose={finish} title={t('profiles.filters.title')} footer={buttons}>
+      <AgeRange ages={values} onChange={(ages) => change({ ...values, ...ages })} />
       <ChoiceChips<number | typeof ANY>
         label={t('profiles.filters.degree')}
         options={[any, ...[...degree.values].map((value) => ({ value, label: t(`common.degree.${value}`) }))]}
@@ -61,23 +80,6 @@ function FilterForm({ filters, onApply, onClose }: FilterFormProps): ReactElemen
         value={values.maritalStatus ?? ANY}
         onChange={(value) => change({ ...values, maritalStatus: value === ANY ? undefined : value })}
       />
-      <Row>
-        <Button variant="secondary" label={t('profiles.filters.reset')} onPress={() => change({})} />
-        <Button
-          label={t('profiles.filters.apply')}
-          disabled={faults.length > 0}
-          onPress={finish}
-          style={{ flex: 1 }}
-        />
-      </Row>
-    </>
-  );
-}
-
-export function FilterSheet({ visible, ...form }: FilterFormProps & { visible: boolean }): ReactElement {
-  return (
-    <Sheet visible={visible} onClose={form.onClose} title={t('profiles.filters.title')}>
-      <FilterForm {...form} />
     </Sheet>
   );
 }

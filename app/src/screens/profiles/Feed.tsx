@@ -30,16 +30,11 @@ function Matches({ profile }: { profile: MyProfile }): ReactElement {
   const hide = (card: FeedCard, kind: HidingMark): void => marks.hide(card, kind, card.standing.shortlisted);
 
   const renderCard = (card: FeedCard): ReactElement => {
-    const isShortlisted = card.standing.shortlisted;
-    const marking = {
-      isShortlisted,
-      onShortlist: () => (isShortlisted ? marks.clear : marks.set)(card, 'shortlist'),
-      onNotInterested: () => hide(card, 'not_interested'),
-    };
+    const toggleShortlist = card.standing.shortlisted ? marks.clear : marks.set;
     return (
       <FeedRow
         card={card}
-        marking={canMark ? marking : undefined}
+        onShortlist={canMark ? () => toggleShortlist(card, 'shortlist') : undefined}
         onOpen={() => navigation.navigate('ProfileDetail', { profileId: card.profileId })}
         onMore={() => setMenu({ card, isOpen: true })}
       />
