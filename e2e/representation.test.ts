@@ -72,7 +72,7 @@ test('a request to represent someone is approved for the profile they choose, an
   await shownText(aunts, 'You act for nobody yet').waitFor();
 });
 
-test('a request to a non-member reads the same, keeps its name on the device, and can be taken back', async () => {
+test('a request to a non-member reads the same, keeps its name on the device, and can be withdrawn', async () => {
   const aunt = await world.join('Lata Kulkarni');
   const stranger = world.person();
   const aunts = await stage.signInAs(aunt);
@@ -82,8 +82,8 @@ test('a request to a non-member reads the same, keeps its name on the device, an
 
   await openFromMore(aunts, 'Requests');
   await openTab(aunts, 'I act for');
-  await button(aunts, new RegExp(`^Take back: .*${stranger.phone.slice(-5)}$`)).click();
-  await answerDialog(aunts, 'Take back');
+  await button(aunts, new RegExp(`^Withdraw: .*${stranger.phone.slice(-5)}$`)).click();
+  await answerDialog(aunts, 'Withdraw');
   await shownText(aunts, 'You act for nobody yet').waitFor();
   expect(await aunt.list(api.representations)).toMatchObject([{ state: 'revoked' }]);
 });
@@ -130,10 +130,13 @@ test('a creator who refuses a claim is told that the number was wrong, and its o
   const [his, hers] = [await stage.signInAs(stranger), await stage.signInAs(mother)];
   await button(hers, /Says the profile of/).click();
   await button(hers, 'No, it is someone else').click();
-  await shownText(hers, 'make it again with the right number').waitFor();
+  await shownText(hers, 'Make it again with the right number').waitFor();
   await hers.screenshot('claim-wrong-number');
   await answerDialog(hers, 'Make it again');
-  await hers.page.getByRole('textbox', { name: 'Name shown' }).waitFor();
+  const typed = (name: string) => hers.page.getByRole('textbox', { name, exact: true }).inputValue();
+  expect(await typed('Name shown')).toBe('Nikhil Deshpande');
+  expect(await typed('Occupation')).toBe('Teacher');
+  expect(await typed('Their mobile number')).toBe('');
 
   await button(his, /Made a profile for you/).click();
   await button(his, 'Remove this profile').click();

@@ -1,8 +1,12 @@
 import { api, type ClaimRow } from '@matchmaking/contract';
+import { valuesToCopy } from '../components/profileEditor/editorValues';
 import { t } from '../i18n';
 import { useAppNavigation } from '../navigation/routes';
+import { ApiError } from '../services/api/ApiError';
+import { call } from '../services/api/client';
 import { actFor } from '../store/activeProfile';
 import { confirm, toast } from '../store/overlays';
+import { startDraft } from '../store/profileDrafts';
 import { useWrite } from './useWrite';
 
 export interface ClaimAnswers {
@@ -44,7 +48,7 @@ export function useClaimAnswers(profileId: string): ClaimAnswers {
       danger: true,
     });
     if (isSure && (await removing.run({ params })).status === 'sent')
-      leave(t('representation.claim.removed'));
+      leave(t('profiles.profileEditor.removed'));
   };
 
   const handOver: ClaimAnswers['handOver'] = async ({ person: { name }, displayName: profile }) => {
@@ -67,7 +71,13 @@ export function useClaimAnswers(profileId: string): ClaimAnswers {
       cancelLabel: t('representation.confirmation.later'),
       icon: 'call-outline',
     });
-    if (startsAgain) navigation.navigate('ProfileEditor', { relation });
+    if (!startsAgain) return;
+    try {
+      startDraft(valuesToCopy(await call(api.managedProfile, { params: { id: profileId } })));
+    } catch (error) {
+      toast(ApiError.from(error).message, 'error');
+    }
+    navigation.navigate('ProfileEditor', { relation });
   };
 
   const isPending = [claiming, removing, confirming, refusing].some((write) => write.isPending);

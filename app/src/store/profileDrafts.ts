@@ -34,6 +34,11 @@ export function changeFields(key: string, fields: Partial<EditorValues>): void {
   }));
 }
 
+/** Starts a new profile with these fields. It is the one that the editor opens next for their relation. */
+export function startDraft(fields: Partial<EditorValues>): void {
+  changeFields(NEW + randomUUID(), fields);
+}
+
 export function photoChangesOf(key: string): PhotoChanges {
   return useDrafts.getState()[key]?.photos ?? NO_PHOTO_CHANGES;
 }

@@ -19,7 +19,7 @@ export function AddNumberSheet({
 }): ReactElement {
   const ownNumber = useRead(api.me).data?.phone;
   const schema = z.object({
-    phone: phoneNumber().refine((phone) => phone !== ownNumber, t('network.addNumber.own')),
+    phone: phoneNumber().refine((phone) => phone !== ownNumber, t('common.phone.own')),
     name: line(t('network.addNumber.name'), LIMITS.nameLength),
   });
   const form = useForm(schema, { phone: '', name: '' });

@@ -25,7 +25,7 @@ export function MemberRow({
           plain
           tone="neutral"
           icon="ellipsis-vertical"
-          label={t('network.network.options', { name: knownAs })}
+          label={t('approaches.safety', { name: knownAs })}
           onPress={onOptions}
         />
       }

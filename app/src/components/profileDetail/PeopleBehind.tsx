@@ -45,7 +45,7 @@ export function PeopleBehind({ profile }: { profile: ProfileDetail }): ReactElem
     if (userId === myId) return <PersonRow key={userId} {...row} />;
     const openCard = (): void =>
       navigation.navigate('BrokerCard', { userId, name, viaProfileId: profile.id });
-    const label = t('profiles.profileDetail.safetyFor', { name });
+    const label = t('approaches.safety', { name });
     const trailing = isBroker ? (
       <Icon name="chevron-forward" color="muted" />
     ) : (

@@ -17,10 +17,7 @@ export function Summary({ profile }: { profile: ProfileDetail }): ReactElement {
       </Stack>
       <Row wrap gap="sm">
         {introducedBy && (
-          <Chip
-            icon="ribbon-outline"
-            label={t('profiles.profileDetail.introducedBy', { name: introducedBy.name })}
-          />
+          <Chip icon="ribbon-outline" label={t('approaches.introducedBy', { name: introducedBy.name })} />
         )}
         {profile.managedBy && (
           <Chip tone="neutral" icon="home-outline" label={t('profiles.managedByFamily')} />

@@ -29,7 +29,7 @@ export function SubjectFields({ form }: FormPartProps): ReactElement | null {
         <>
           <FormField form={form} name="subjectHash">
             <NumberChooser
-              label={t('profiles.profileEditor.theirNumber')}
+              label={t('common.phone.theirs')}
               hint={t('profiles.profileEditor.theirNumberHint')}
               value={values.subjectHash}
               onChange={set('subjectHash')}

@@ -4,6 +4,7 @@ import {
   LIMITS,
   missingToPublish,
   profileFields,
+  USUALLY_SOUGHT,
   type DelegateRole,
   type Gender,
   type ManagedProfile,
@@ -53,7 +54,6 @@ const BLANK: EditorValues = {
 };
 
 const GENDER_OF: Partial<Record<Relation, Gender>> = { son: 'male', daughter: 'female' };
-const USUALLY_SOUGHT: Record<Gender, Seeking> = { female: 'male', male: 'female', other: 'anyone' };
 
 export function isFieldName(name: string | undefined): name is FieldName {
   return name !== undefined && name in BLANK;
@@ -79,6 +79,12 @@ export function valuesOfSaved(typed: Partial<EditorValues>, saved: ManagedProfil
     seeking: seeksUsual ? USUALLY_SOUGHT[typed.gender ?? saved.gender] : saved.seeking,
     ...typed,
   };
+}
+
+/** A saved profile as the start of another for the same person, whose number is asked for again. */
+export function valuesToCopy(saved: ManagedProfile): Partial<EditorValues> {
+  const values = Object.entries(valuesOfSaved({}, saved)).filter(([name]) => isFieldName(name));
+  return { ...Object.fromEntries(values), role: saved.actsAsBroker ? 'broker' : 'helper' };
 }
 
 interface Occasion {

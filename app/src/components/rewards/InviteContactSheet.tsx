@@ -44,7 +44,7 @@ export function InviteContactSheet({
         {t('rewards.invite.contactHint')}
       </AppText>
       <NumberChooser
-        label={t('rewards.invite.contactLabel')}
+        label={t('common.phone.theirs')}
         error={error}
         value={contact}
         onChange={(chosen) => {

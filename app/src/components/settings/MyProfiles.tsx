@@ -32,7 +32,7 @@ export function MyProfiles(): ReactElement {
         />
         <SettingsRow
           icon="shield-checkmark-outline"
-          title={t('settings.more.privacy')}
+          title={t('privacy.privacyAndBrokers.title')}
           caption={t('settings.more.privacyCaption')}
           onPress={() => navigation.navigate('PrivacyAndBrokers')}
         />

@@ -102,7 +102,7 @@ export function Interests({ route: { params } }: TabProps<'Interests'>): ReactEl
             title={t('approaches.interests.noProfile.title')}
             message={t('approaches.interests.noProfile.message')}
             action={{
-              label: t('approaches.interests.noProfile.action'),
+              label: t('profiles.feed.createProfile'),
               onPress: () => navigation.navigate('ProfileEditor'),
             }}
           />

@@ -35,7 +35,7 @@ function Agreement(): ReactElement {
         <Button
           variant="quiet"
           compact
-          label={t('auth.ageGate.privacy')}
+          label={t('settings.privacyNotice.title')}
           onPress={() => navigation.navigate('PrivacyNotice')}
         />
       </Row>

@@ -39,7 +39,7 @@ export function HideMeFrom(): ReactElement {
     <Screen title={t('privacy.hideMeFrom.title')}>
       <AppText color="secondary">{t('privacy.hideMeFrom.explanation')}</AppText>
       <NumberChooser
-        label={t('privacy.hideMeFrom.number')}
+        label={t('common.phone.theirs')}
         value={chosen}
         onChange={(number) => {
           setChosen(number);

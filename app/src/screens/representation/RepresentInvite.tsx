@@ -47,7 +47,7 @@ export function RepresentInvite({ route, navigation }: ScreenProps<'RepresentInv
   const role = roles.includes(chosenRole) ? chosenRole : 'helper';
   const send = async (): Promise<void> => {
     if (!number) return setNumberError(t('representation.invite.numberError'));
-    if (number.phone === me?.phone) return setNumberError(t('representation.invite.ownNumber'));
+    if (number.phone === me?.phone) return setNumberError(t('common.phone.own'));
     const name = number.name || spacedNumber(number.phone);
     try {
       const body = { phoneHash: await hashNumber(number.phone), role };
@@ -71,7 +71,7 @@ export function RepresentInvite({ route, navigation }: ScreenProps<'RepresentInv
     >
       <AppText color="secondary">{t('representation.invite.explainer')}</AppText>
       <NumberChooser
-        label={t('representation.invite.number')}
+        label={t('common.phone.theirs')}
         value={number}
         error={numberError}
         onChange={(chosen) => {

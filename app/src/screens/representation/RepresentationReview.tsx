@@ -80,7 +80,7 @@ export function RepresentationReview({
             <Notice
               message={t('representation.approval.noProfile')}
               action={{
-                label: t('representation.approval.createProfile'),
+                label: t('profiles.feed.createProfile'),
                 onPress: () => navigation.navigate('ProfileEditor'),
               }}
             />

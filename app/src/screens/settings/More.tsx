@@ -31,13 +31,13 @@ export function More(): ReactElement {
         />
         <SettingsRow
           icon="people-outline"
-          title={t('settings.more.represent')}
+          title={t('representation.invite.title')}
           caption={t('settings.more.representCaption')}
           onPress={() => navigation.navigate('RepresentInvite')}
         />
         <SettingsRow
           icon="briefcase-outline"
-          title={t('settings.more.brokerDesk')}
+          title={t('broker.desk.title')}
           caption={t(me?.brokerMode ? 'settings.more.brokerOn' : 'settings.more.brokerOff')}
           count={attention?.brokerRequests}
           onPress={() => navigation.navigate('BrokerDesk')}
