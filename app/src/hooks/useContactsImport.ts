@@ -3,6 +3,7 @@ import { t } from '../i18n';
 import { chooseContactsFile, textOf } from '../services/contacts/contactsFile';
 import type { ContactEntry } from '../services/contacts/entry';
 import { entriesInList, ROUNDED_NUMBER } from '../services/contacts/pastedList';
+import { excessIn } from '../services/contacts/sync';
 import { entriesInVCard, isVCard } from '../services/contacts/vcard';
 import { useDeviceContacts } from '../store/contacts';
 
@@ -28,7 +29,8 @@ function readPaste(text: string): Reading {
   if (text.length > LONGEST_PASTE) return t('network.fault.longPaste');
   if (!isVCard(text) && ROUNDED_NUMBER.test(text)) return t('network.fault.rounded');
   const entries = entriesInList(text, useDeviceContacts.getState().country);
-  return hasNumbers(entries) ? entries : t('network.fault.noNumbers');
+  // Refused here, the form stays; leaving it and coming back would lay out all those lines again.
+  return hasNumbers(entries) ? (excessIn(entries) ?? entries) : t('network.fault.noNumbers');
 }
 
 async function readFile(file: File): Promise<Reading> {

@@ -33,6 +33,12 @@ function refusal(message: string): ApiError {
   return new ApiError('refused', { code: 'contacts', message });
 }
 
+/** The sentence that refuses these entries, if they hold more numbers than can be synced. */
+export function excessIn(entries: readonly ContactEntry[]): string | undefined {
+  if (new Set(entries.flatMap(({ phones }) => phones)).size <= LIMITS.contacts) return undefined;
+  return t('network.fault.tooMany', { limit: LIMITS.contacts.toLocaleString('en-IN') });
+}
+
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Changes take turns, or a slow sync could land after "Remove my contacts" and undo it. */
@@ -71,8 +77,8 @@ async function send(
 ): Promise<SyncResult> {
   const numbers = namedNumbersIn(entries);
   const phones = Object.keys(numbers);
-  if (phones.length > LIMITS.contacts)
-    throw refusal(t('network.fault.tooMany', { limit: LIMITS.contacts.toLocaleString('en-IN') }));
+  const excess = excessIn(entries);
+  if (excess) throw refusal(excess);
 
   const hashes = await hashAll(phones, onProgress);
   requireSameMember();
