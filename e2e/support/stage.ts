@@ -8,7 +8,7 @@ import { useWorld, type Person } from '../../server/tests/support';
 import { programs } from '../../server/tests/support/programs';
 import { Visit } from './visit';
 
-const webAppDir = process.env.WEB_APP_DIR || packageFile('dist/web');
+export const webAppDir = process.env.WEB_APP_DIR || packageFile('dist/web');
 
 const QUIET_CHROMIUM = [
   '--disable-gpu',
@@ -19,13 +19,19 @@ const QUIET_CHROMIUM = [
   '--disable-sync',
 ];
 
-const PHONE: BrowserContextOptions = {
+export const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   locale: 'en-IN',
   timezoneId: 'Asia/Kolkata',
   colorScheme: 'dark',
 };
+
+export function launchChromium() {
+  if (!programs.chromium) throw new Error('Put Chromium on PATH, or set CHROMIUM to its path.');
+  if (!existsSync(join(webAppDir, 'index.html'))) throw new Error('Run `npm run build`, or set WEB_APP_DIR.');
+  return chromium.launch({ executablePath: programs.chromium, args: QUIET_CHROMIUM });
+}
 
 /**
  * The real server with the exported web app, and Chromium, for the tests of one file.
@@ -37,10 +43,7 @@ export function useStage(environment?: Environment) {
   let browser: Browser | undefined;
 
   beforeAll(async () => {
-    if (!programs.chromium) throw new Error('Put Chromium on PATH, or set CHROMIUM to its path.');
-    if (!existsSync(join(webAppDir, 'index.html')))
-      throw new Error('Run `npm run build`, or set WEB_APP_DIR.');
-    browser = await chromium.launch({ executablePath: programs.chromium, args: QUIET_CHROMIUM });
+    browser = await launchChromium();
   });
   afterEach(async ({ task }) => {
     const ended = visits.splice(0);
