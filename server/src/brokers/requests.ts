@@ -31,8 +31,12 @@ interface Changed {
   state: BrokerRequestState;
 }
 
-/** One of the profile's brokers, or a broker in the holder's network, whom the asking also approves. */
-async function engageBroker(work: MemberWork, client: Acting, brokerId: string): Promise<void> {
+/** One of the profile's brokers, or a broker in the holder's network. */
+async function requireAskable(
+  work: MemberWork,
+  client: Acting,
+  brokerId: string,
+): Promise<{ represents: boolean }> {
   const [broker] = await work.db
     .select({ isWorking: members.brokerMode, role: representations.role })
     .from(members)
@@ -48,13 +52,11 @@ async function engageBroker(work: MemberWork, client: Acting, brokerId: string):
   const represents = broker?.role === 'broker';
   const isKnown = represents || (await shownContacts(work, { userId: brokerId })).length > 0;
   if (!isKnown) throw notFound();
-  await requireEligibleDelegate(work, client.id, brokerId);
   if (!broker?.isWorking) throw refused('not_a_broker', 'They are not making introductions at the moment.');
-  if (represents) return;
-  if (client.role !== 'holder') {
+  if (!represents && client.role !== 'holder') {
     throw forbidden('not_allowed', 'Only the person who holds this profile can take on a new broker.');
   }
-  await grantRepresentation(work, { profileId: client.id, delegateId: brokerId, role: 'broker' });
+  return { represents };
 }
 
 export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promise<Changed> {
@@ -69,7 +71,7 @@ export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promi
   const target = await see(work, targetId, client);
   const refusal = requestRefusal(work, client, target);
   if (refusal) throw refusal;
-  await engageBroker(work, client, brokerId);
+  const { represents } = await requireAskable(work, client, brokerId);
   if (target.relation === 'self' && target.holderId === brokerId) {
     throw refused('unavailable', 'This broker cannot be asked about this profile. Choose another.');
   }
@@ -79,6 +81,9 @@ export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promi
   if (!(await spend(work, { bucket, limit, until: dayInIndia(work).end }))) {
     throw refused('daily_limit', `Brokers can be asked ${limit} times a day. Please continue tomorrow.`);
   }
+  // Last, since it depends on the subject's own blocks: no other refusal can then be used to try for them unseen.
+  await requireEligibleDelegate(work, profileId, brokerId);
+  if (!represents) await grantRepresentation(work, { profileId, delegateId: brokerId, role: 'broker' });
 
   await closeRequests(
     work,

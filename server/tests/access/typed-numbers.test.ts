@@ -45,6 +45,16 @@ describe('a profile made for a member’s number', () => {
     expect(await waitingFor(divya)).toHaveLength(1);
   });
 
+  it('cannot find whom the member blocked by asking each contact to be its broker', async () => {
+    const { arjun, sunil, bhavna, charu, divya } = await history();
+    const request = { ...(await madeBy(sunil, arjun)), targetProfileId: bhavna.profileId };
+    for (const { userId: brokerUserId } of [charu, divya]) {
+      expect(await refusalOf(sunil.attempt(api.askBroker, { body: { ...request, brokerUserId } }))).toBe(
+        '422 not_a_broker',
+      );
+    }
+  });
+
   it('tells its holder nothing when tried against another profile that they hold', async () => {
     const { arjun, sunil, bhavna, charu, divya } = await history();
     await divya.call(api.block, { body: { phoneHash: sunil.hash } });
