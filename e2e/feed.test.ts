@@ -115,6 +115,8 @@ test('filters narrow the feed, outlast a restart, and can be cleared one by one'
   await expect.poll(() => namesShown(page), SOON).toEqual(['Chirag', 'Dev']);
 
   await button(page, 'Filters, 1').click();
+  await button(page, 'Reset').click();
+  await shown(page, 'Any age').waitFor();
   await radio(page, '2nd degree').click();
   await radio(page, 'Widowed').click();
   await button(page, 'Show profiles').click();

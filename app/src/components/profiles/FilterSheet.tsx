@@ -10,50 +10,23 @@ import { TermField } from './TermField';
 const ANY = 'any';
 const INPUT_PAUSE_MS = 400;
 
-interface FilterSheetProps {
-  visible: boolean;
-  filters: FeedFilters;
-  /** Called whenever the member pauses, so that however the sheet closes, nothing chosen is lost. */
-  onApply: (filters: FeedFilters) => void;
-  onClose: () => void;
+interface FilterFormProps {
+  initial: FeedFilters;
+  /** Undefined while a field has a fault. */
+  onChange: (filters: FeedFilters | undefined) => void;
 }
 
-export function FilterSheet({ visible, filters, onApply, onClose }: FilterSheetProps): ReactElement {
-  const [typed, setTyped] = useState<FeedFilters>();
-  const values = typed ?? filters;
-  const applySoon = useDebouncedCallback(onApply, INPUT_PAUSE_MS);
-  useEffect(() => () => applySoon.flush(), [applySoon]);
-
+/** Holds its own values: props reach a sheet's content a render late, and a dragged slider would echo them back. */
+function FilterForm({ initial, onChange }: FilterFormProps): ReactElement {
+  const [values, setValues] = useState(initial);
   const faults = feedFilters.safeParse(values).error?.issues ?? [];
   const any = { value: ANY, label: t('profiles.filters.any') } as const;
   const change = (chosen: FeedFilters): void => {
-    setTyped(chosen);
-    const { data } = feedFilters.safeParse(chosen);
-    if (data) applySoon(withoutBlanks(data));
+    setValues(chosen);
+    onChange(feedFilters.safeParse(chosen).data);
   };
-  const finish = (): void => {
-    applySoon.flush();
-    setTyped(undefined);
-    onClose();
-  };
-  const buttons = (
-    <Row wrap gap="sm">
-      <Button
-        variant="secondary"
-        label={t('profiles.filters.reset')}
-        onPress={() => change({})}
-        style={{ flexGrow: 1 }}
-      />
-      <Button
-        label={t('profiles.filters.apply')}
-        disabled={faults.length > 0}
-        onPress={finish}
-        style={{ flexGrow: 4 }}
-      />
-    </Row>
-  );
   return (
-    <Sheet visible={visible} onClose={finish} title={t('profiles.filters.title')} footer={buttons}>
+    <>
       <AgeRange ages={values} onChange={(ages) => change({ ...values, ...ages })} />
       <ChoiceChips<number | typeof ANY>
         label={t('profiles.filters.degree')}
@@ -80,6 +53,57 @@ export function FilterSheet({ visible, filters, onApply, onClose }: FilterSheetP
         value={values.maritalStatus ?? ANY}
         onChange={(value) => change({ ...values, maritalStatus: value === ANY ? undefined : value })}
       />
+    </>
+  );
+}
+
+interface FilterSheetProps {
+  visible: boolean;
+  filters: FeedFilters;
+  /** Called whenever the member pauses, so that however the sheet closes, nothing chosen is lost. */
+  onApply: (filters: FeedFilters) => void;
+  onClose: () => void;
+}
+
+export function FilterSheet({ visible, filters, onApply, onClose }: FilterSheetProps): ReactElement {
+  const [hasFault, setFault] = useState(false);
+  const [resets, setResets] = useState(0);
+  const applySoon = useDebouncedCallback(onApply, INPUT_PAUSE_MS);
+  useEffect(() => () => applySoon.flush(), [applySoon]);
+
+  const change = (chosen: FeedFilters | undefined): void => {
+    setFault(!chosen);
+    if (chosen) applySoon(withoutBlanks(chosen));
+  };
+  const reset = (): void => {
+    change({});
+    applySoon.flush();
+    setResets(resets + 1);
+  };
+  const finish = (): void => {
+    applySoon.flush();
+    setFault(false);
+    onClose();
+  };
+  const buttons = (
+    <Row wrap gap="sm">
+      <Button
+        variant="secondary"
+        label={t('profiles.filters.reset')}
+        onPress={reset}
+        style={{ flexGrow: 1 }}
+      />
+      <Button
+        label={t('profiles.filters.apply')}
+        disabled={hasFault}
+        onPress={finish}
+        style={{ flexGrow: 4 }}
+      />
+    </Row>
+  );
+  return (
+    <Sheet visible={visible} onClose={finish} title={t('profiles.filters.title')} footer={buttons}>
+      <FilterForm key={resets} initial={filters} onChange={change} />
     </Sheet>
   );
 }
