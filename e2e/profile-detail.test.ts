@@ -100,6 +100,10 @@ test('a profile that was paused meanwhile is said to be unavailable', async () =
   await card(page, 'Ravi').click();
   await shown(page, "This profile isn't available").waitFor();
   await visit.screenshot('profile-unavailable');
+  await button(page, 'Report this member').click();
+  await page.getByRole('radio', { name: 'Fake profile' }).click();
+  await button(page, 'Send report').click();
+  await shown(page, 'Report sent.').waitFor();
   await button(page, 'Go back').click();
   await shown(page, 'No profiles in your network yet').waitFor();
 });

@@ -1,14 +1,39 @@
 import { api } from '@matchmaking/contract';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { OtherProfile } from '../../components/profileDetail/OtherProfile';
 import { OwnPreview } from '../../components/profileDetail/OwnPreview';
+import { SafetySheet } from '../../components/safety/SafetySheet';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useIsHidden } from '../../hooks/useOutboxEntries';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshReads } from '../../services/api/readCache';
+
+/** Pausing a profile, or blocking the viewer, must not be a way to escape a report. */
+function Unavailable({ profileId, onBack }: { profileId: string; onBack: () => void }): ReactElement {
+  const [isReporting, setReporting] = useState(false);
+  const name = t('approaches.thisMember');
+  return (
+    <>
+      <EmptyState
+        icon="moon-outline"
+        title={t('profiles.profileDetail.goneTitle')}
+        message={t('profiles.profileDetail.goneMessage')}
+        action={{ label: t('profiles.profileDetail.goBack'), onPress: onBack }}
+        secondaryAction={{ label: t('safety.reportName', { name }), onPress: () => setReporting(true) }}
+      />
+      <SafetySheet
+        reportOnly
+        visible={isReporting}
+        onClose={() => setReporting(false)}
+        target={{ profileId }}
+        name={name}
+      />
+    </>
+  );
+}
 
 export function ProfileDetail({ route, navigation }: ScreenProps<'ProfileDetail'>): ReactElement {
   const { profileId: id, as } = route.params;
@@ -38,12 +63,7 @@ export function ProfileDetail({ route, navigation }: ScreenProps<'ProfileDetail'
   return (
     <Screen title={t('profiles.profileDetail.title')}>
       {isGone ? (
-        <EmptyState
-          icon="moon-outline"
-          title={t('profiles.profileDetail.goneTitle')}
-          message={t('profiles.profileDetail.goneMessage')}
-          action={{ label: t('profiles.profileDetail.goBack'), onPress: navigation.goBack }}
-        />
+        <Unavailable profileId={id} onBack={navigation.goBack} />
       ) : (
         <QueryState query={query}>{() => null}</QueryState>
       )}
