@@ -11,7 +11,12 @@ import { member, signInAs } from './support/renderApp';
 import { server } from './support/standInServer';
 import { standInSocket } from './support/standInSocket';
 
-const feedTab = () => screen.findByRole('tab', { name: 'Feed' }, { timeout: 10_000 });
+async function feedTab() {
+  await screen.findByRole('tab', { name: 'Feed' }, { timeout: 10_000 });
+  // The tabs settle on a timer of their own, just after they appear.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 200)));
+}
+
 const savedReads = async () => (await AsyncStorage.getItem('saved-reads')) ?? '';
 
 test('a change announced on the socket updates the tab badges', async () => {
