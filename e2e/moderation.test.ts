@@ -87,7 +87,7 @@ test('a gift card is stocked from a phone, and a refused paste is kept to be put
 
   await codes.fill('KB-1\nKB-2');
   await press(visit, 'Add the codes');
-  await page.getByRole('cell', { name: '2', exact: true }).waitFor();
+  await page.getByRole('cell', { name: /^Codes in stock\s*2$/ }).waitFor();
 });
 
 test('an invite link shows its code and the ways in', async () => {
