@@ -3,6 +3,9 @@ import sharp from 'sharp';
 import { Refusal, refused } from '../platform/refusal';
 import type { PhotoStore } from '../platform/services';
 
+// No upload is read twice, so a cache would only hold memory.
+sharp.cache(false);
+
 const LONGEST_SIDE = { full: 1280, thumb: 400 } as const;
 export type PhotoSize = keyof typeof LONGEST_SIDE;
 const SIZES = Object.keys(LONGEST_SIDE) as PhotoSize[];
