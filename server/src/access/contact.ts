@@ -5,7 +5,7 @@ import { actingFor, powerRefusal, seesWholeInbox, type Acting } from './acting';
 import { hasPastTies } from './dealings';
 import { examine, type Sighting } from './sight';
 
-export function brokerDisabled(): Refusal {
+function brokerDisabled(): Refusal {
   return forbidden('broker_disabled', 'This member has turned off introductions from you.');
 }
 
@@ -151,5 +151,7 @@ export async function authoriseApproach(
   const to = brokerSees ? found : await knownToSender(work, found);
   const refusal = (kind === 'interest' ? interestRefusal : introductionRefusal)(work, from, to);
   if (refusal) throw refusal;
-  return { from, to };
+  // Two profiles of one person must not meet, but a refusal would give away the number behind the target.
+  // So the approach is held back, like any from a profile that awaits its subject.
+  return { from: from.subjectKey === to.subjectKey ? { ...from, awaitsSubject: true } : from, to };
 }

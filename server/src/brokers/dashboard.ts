@@ -19,6 +19,7 @@ import type { MemberWork } from '../members/member';
 import { statement } from '../platform/database/statement';
 import { byOffset, mapPage, newestFirst } from '../platform/paging';
 import { summarise } from '../profiles/mine';
+import { outgoing } from '../representation/lists';
 import { representations } from '../representation/tables';
 import { balanceOf } from '../rewards/ledger';
 import { matchCountOf } from './card';
@@ -30,7 +31,7 @@ function carriedBy({ member }: MemberWork): SQL | undefined {
 
 export async function summariseBrokering(work: MemberWork): Promise<RouteReply<typeof api.brokerSummary>> {
   const { db, member } = work;
-  const asBroker = and(eq(representations.delegateId, member.id), eq(representations.role, 'broker'));
+  const asBroker = and(outgoing(work), eq(representations.role, 'broker'));
   const { available, pending } = await balanceOf(work, member.id);
   return {
     clients: await db.$count(representations, and(asBroker, eq(representations.state, 'active'))),

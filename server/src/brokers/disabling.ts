@@ -1,5 +1,5 @@
 import { TOPICS } from '@matchmaking/contract';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, or, sql } from 'drizzle-orm';
 import { actFor } from '../access/acting';
 import { lockProfiles } from '../access/locks';
 import { hasDisabled } from '../access/predicates';
@@ -16,23 +16,33 @@ import { representations } from '../representation/tables';
 import { closeRequests } from './request-closing';
 import { brokerRequests, disabledBrokers } from './tables';
 
-const profilesBound = statement<{ subjectKey: string; brokerId: string }, { id: string }>(
-  'profiles_that_disabled',
+const profilesOfSubject = statement<
+  { subjectKey: string; brokerId: string },
+  { id: string; isBound: boolean }
+>(
+  'profiles_of_subject',
   ({ subjectKey, brokerId }) => sql`
-    select p.id from profiles p
-    where p.subject_key = ${subjectKey} and p.state <> 'removed' and ${hasDisabled(brokerId)}`,
+    select p.id, ${hasDisabled(brokerId)} as "isBound" from profiles p
+    where p.subject_key = ${subjectKey} and p.state <> 'removed'`,
 );
 
 /** Ends the broker's representations, and closes and hides what they have pending. Open conversations stay. */
 async function shutOut(work: Work, subjectKey: string, brokerId: string, bySubject: boolean): Promise<void> {
-  const ids = (await profilesBound(work.db, { subjectKey, brokerId })).map(({ id }) => id);
+  const all = await profilesOfSubject(work.db, { subjectKey, brokerId });
+  const ids = all.filter(({ isBound }) => isBound).map(({ id }) => id);
   const aboutThem = or(inArray(brokerRequests.profileId, ids), inArray(brokerRequests.targetId, ids));
   const theirs = eq(representations.delegateId, brokerId);
+  const carried = eq(approaches.carrierId, brokerId);
 
-  await closeApproaches(work, and(eq(approaches.carrierId, brokerId), involving(ids)), { hide: true });
+  await closeApproaches(work, and(carried, involving(ids)), { hide: true });
   await closeRequests(work, and(eq(brokerRequests.brokerId, brokerId), aboutThem), { hide: true });
   await revokeRepresentations(work, and(theirs, inArray(representations.profileId, ids)));
-  if (bySubject) await silenceRequests(work, and(theirs, eq(representations.askedKey, subjectKey)));
+  if (!bySubject) return;
+
+  await silenceRequests(work, and(theirs, eq(representations.askedKey, subjectKey)));
+  // A profile that awaits its subject is not bound, but may have reached people before the subject joined.
+  const delivered = and(not(approaches.hiddenFromA), not(approaches.hiddenFromB));
+  await closeApproaches(work, and(carried, delivered, involving(all.map(({ id }) => id))), { hide: true });
 }
 
 export async function disableBroker(work: MemberWork, profileId: string, brokerId: string): Promise<void> {
@@ -66,7 +76,7 @@ export async function enableBroker(work: MemberWork, profileId: string, brokerId
   tell(work, [work.member.id], ['representation']);
 }
 
-/** On a claim the creator's choices become the subject's, and so bind every other profile of them too. */
+/** On a claim the creator's choices become the subject's, and all of the subject's now bind the profile. */
 export async function handOverDisablings(
   work: Work,
   creatorId: string,
@@ -81,6 +91,10 @@ export async function handOverDisablings(
       .insert(disabledBrokers)
       .values({ ...choice, setById: subject.id })
       .onConflictDoNothing();
-    await shutOut(work, subject.numberKey, choice.brokerId, true);
   }
+  const ownChoices = await work.db
+    .select()
+    .from(disabledBrokers)
+    .where(and(eq(disabledBrokers.subjectKey, subject.numberKey), eq(disabledBrokers.setById, subject.id)));
+  for (const { brokerId } of ownChoices) await shutOut(work, subject.numberKey, brokerId, true);
 }

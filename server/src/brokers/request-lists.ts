@@ -1,7 +1,8 @@
 import type { BrokerRequestRow, Page, PageQuery } from '@matchmaking/contract';
-import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, ne, not, type SQL } from 'drizzle-orm';
 import { actFor, seesWholeInbox, type Acting } from '../access/acting';
 import { counterpartOf } from '../access/cards';
+import { keptFromDelegate } from '../access/predicates';
 import { examine } from '../access/sight';
 import { deadlineOf, stateAt } from '../approaches/lifecycle';
 import type { MemberWork } from '../members/member';
@@ -51,6 +52,7 @@ function waitingFor({ member, now }: MemberWork): SQL | undefined {
     eq(brokerRequests.brokerId, member.id),
     eq(brokerRequests.state, 'pending'),
     gt(brokerRequests.expiresAt, now),
+    not(keptFromDelegate(brokerRequests.profileId, member.id)),
   );
 }
 

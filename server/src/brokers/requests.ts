@@ -21,7 +21,7 @@ import { spend } from '../platform/allowance';
 import { only } from '../platform/database/statement';
 import { dayInIndia } from '../platform/india-day';
 import { forbidden, notFound, Refusal, refused } from '../platform/refusal';
-import { grantRepresentation, requireEligibleDelegate } from '../representation/granting';
+import { grantRepresentation, vetDelegate } from '../representation/granting';
 import { representations } from '../representation/tables';
 import { announceRequests, closeRequests } from './request-closing';
 import { brokerRequests, type BrokerRequest } from './tables';
@@ -81,8 +81,7 @@ export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promi
   if (!(await spend(work, { bucket, limit, until: dayInIndia(work).end }))) {
     throw refused('daily_limit', `Brokers can be asked ${limit} times a day. Please continue tomorrow.`);
   }
-  // Last, since it depends on the subject's own blocks: no other refusal can then be used to try for them unseen.
-  await requireEligibleDelegate(work, profileId, brokerId);
+  const { mayBeTold } = await vetDelegate(work, profileId, brokerId);
   if (!represents) await grantRepresentation(work, { profileId, delegateId: brokerId, role: 'broker' });
 
   await closeRequests(
@@ -102,7 +101,7 @@ export async function askBroker(work: MemberWork, form: NewBrokerRequest): Promi
     })
     .returning();
   await announceRequests(work, asked);
-  alert(work, [brokerId], { kind: 'requests', text: 'A request is waiting for your answer.' });
+  if (mayBeTold) alert(work, [brokerId], { kind: 'requests', text: 'A request is waiting for your answer.' });
   return { id: only(asked).id, state: 'pending' };
 }
 

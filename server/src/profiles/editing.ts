@@ -65,7 +65,7 @@ export async function createProfile(work: MemberWork, form: NewProfile): Promise
         subjectKey,
         birthDate,
         state,
-        awaitsSubject: other?.isMember,
+        awaitsSubject: other?.mustWait,
         seeking: form.seeking ?? USUALLY_SOUGHT[form.gender],
         firstPublishedAt: state === 'published' ? now : null,
         createdAt: now,

@@ -1,12 +1,11 @@
 import type { DelegateRole, NewProfile } from '@matchmaking/contract';
 import { and, eq } from 'drizzle-orm';
-import { brokerDisabled } from '../access/contact';
 import { recentlySaidUnderage, requireAdult } from '../auth/adults';
 import { disabledBrokers } from '../brokers/tables';
 import { accountWithNumber } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { invalid } from '../platform/refusal';
-import { admitNewClient, askSubject } from '../representation/granting';
+import { admitNewClient, askSubject, hasShutMeOut } from '../representation/granting';
 import { profiles } from './tables';
 
 type SubjectFields = Pick<NewProfile, 'relation' | 'birthDate' | 'subjectHash' | 'subjectAgreed'>;
@@ -38,19 +37,25 @@ export function subjectOf(work: MemberWork, form: SubjectFields): { subjectKey: 
   return { subjectKey, birthDate: form.birthDate };
 }
 
-/** What is known of someone else's number. `isMember` must not show in the reply. */
+/**
+ * What is known of someone else's number. A profile waits for a subject who is a member, and also for one
+ * on whose behalf its creator was turned off. Neither may show in the reply, or any number could be tried.
+ */
 export async function vetOtherSubject(
   work: MemberWork,
   subjectKey: string,
   role: DelegateRole,
-): Promise<{ isMember: boolean; isDoubted: boolean }> {
+): Promise<{ mustWait: boolean; isDoubted: boolean }> {
   const { db, member } = work;
-  const disabling = and(eq(disabledBrokers.subjectKey, subjectKey), eq(disabledBrokers.brokerId, member.id));
-  if ((await db.$count(disabledBrokers, disabling)) > 0) throw brokerDisabled();
   await admitNewClient(work, role);
 
   const account = await accountWithNumber(work, subjectKey);
-  if (account) await askSubject(work, account);
+  if (account && !(await hasShutMeOut(work, account))) askSubject(work, account.id);
+  const disabling = and(eq(disabledBrokers.subjectKey, subjectKey), eq(disabledBrokers.brokerId, member.id));
+  const isDisabled = (await db.$count(disabledBrokers, disabling)) > 0;
   const held = await db.$count(profiles, and(eq(profiles.subjectKey, subjectKey), eq(profiles.onHold, true)));
-  return { isMember: !!account, isDoubted: held > 0 || (await recentlySaidUnderage(work, subjectKey)) };
+  return {
+    mustWait: !!account || isDisabled,
+    isDoubted: held > 0 || (await recentlySaidUnderage(work, subjectKey)),
+  };
 }

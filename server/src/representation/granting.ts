@@ -2,7 +2,8 @@ import { LIMITS, TOPICS, type DelegateRole } from '@matchmaking/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { brokerModeIsOff } from '../access/acting';
 import { isBlockedWith } from '../access/blocked';
-import { blockBetween, hasDisabled } from '../access/predicates';
+import { blockBetween, hasDisabled, keptFromDelegate } from '../access/predicates';
+import { disabledBrokers } from '../brokers/tables';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
 import { members } from '../members/tables';
@@ -31,39 +32,60 @@ export async function admitNewClient(work: MemberWork, role: DelegateRole): Prom
   }
 }
 
-/** Tells a member that the signed-in one waits for their consent, unless a block is in the way. */
-export async function askSubject(
+/** A block stands between the signed-in member and this one, or this one has turned them off. */
+export async function hasShutMeOut(
   work: MemberWork,
-  subject: { id: string; numberKey: string },
-): Promise<void> {
-  if (await isBlockedWith(work, subject.numberKey)) return;
-  tell(work, [subject.id], ['representation', 'me']);
-  alert(work, [subject.id], { kind: 'requests', text: 'A request is waiting for your answer.' });
+  account: { id: string; numberKey: string },
+): Promise<boolean> {
+  const byThem = and(
+    eq(disabledBrokers.subjectKey, account.numberKey),
+    eq(disabledBrokers.setById, account.id),
+    eq(disabledBrokers.brokerId, work.member.id),
+  );
+  return (
+    (await isBlockedWith(work, account.numberKey)) || (await work.db.$count(disabledBrokers, byThem)) > 0
+  );
+}
+
+/** Tells a member that someone waits for their consent. */
+export function askSubject(work: Work, subjectId: string): void {
+  tell(work, [subjectId], ['representation', 'me']);
+  alert(work, [subjectId], { kind: 'requests', text: 'A request is waiting for your answer.' });
 }
 
 const eligibility = statement<
   { profileId: string; delegateId: string },
-  { barred: boolean; disabled: boolean }
+  { barred: boolean; disabled: boolean; disabledByHolder: boolean; kept: boolean }
 >(
   'delegate_eligibility',
   ({ profileId, delegateId }) => sql`
     select ${hasDisabled(delegateId)} as disabled,
-      m.status <> 'active' or ${blockBetween(sql`array[m.number_key]`, sql`array[h.number_key, p.subject_key]`)}
-        as barred
+      exists (
+        select from disabled_brokers where subject_key = p.subject_key and broker_id = m.id and set_by_id = h.id
+      ) as "disabledByHolder",
+      m.status <> 'active' or ${blockBetween(
+        sql`array[m.number_key]`,
+        sql`array[h.number_key, case when not p.awaits_subject then p.subject_key end]`,
+      )} as barred,
+      ${keptFromDelegate(profileId, delegateId)} as kept
     from profiles p join members h on h.id = p.holder_id, members m
     where p.id = ${profileId} and m.id = ${delegateId}`,
 );
 
-export async function requireEligibleDelegate(
+/** Refuses a member who cannot be the profile's delegate. One from whom it is kept must not be alerted. */
+export async function vetDelegate(
   work: Work,
   profileId: string,
   delegateId: string,
-): Promise<void> {
+): Promise<{ mayBeTold: boolean }> {
   const [delegate] = await eligibility(work.db, { profileId, delegateId });
   if (!delegate || delegate.barred) throw notFound();
-  if (delegate.disabled) {
+  if (delegate.disabledByHolder) {
     throw refused('broker_disabled', 'They have been turned off for this profile. See Privacy & brokers.');
   }
+  if (delegate.disabled)
+    throw refused('unavailable', 'They cannot act for this profile. Choose someone else.');
+  return { mayBeTold: !delegate.kept };
 }
 
 /** Makes a member a profile's delegate, in place of any role they had. `requestId` is the request it answers. */

@@ -8,7 +8,7 @@ import type {
   RepresentationState,
 } from '@matchmaking/contract';
 import { and, desc, eq, ne, not, or, sql, type SQL } from 'drizzle-orm';
-import { blockBetween } from '../access/predicates';
+import { blockBetween, keptFromDelegate, madeDespiteDisabling } from '../access/predicates';
 import type { MemberWork } from '../members/member';
 import { members } from '../members/tables';
 import { statement } from '../platform/database/statement';
@@ -20,7 +20,16 @@ import { representations } from './tables';
 export function offeredTo({ member }: MemberWork): SQL {
   return sql`${representations.id} = any(array(
     select r.id from profiles p join representations r on r.profile_id = p.id and r.delegate_id = p.holder_id
-    where p.subject_key = ${member.numberKey} and p.relation <> 'self' and r.state = 'active'))`;
+    where p.subject_key = ${member.numberKey} and p.relation <> 'self' and r.state = 'active'
+      and not ${madeDespiteDisabling(member.id)}))`;
+}
+
+/** The member's own requests and representations, but for those of a profile that is kept from them. */
+export function outgoing({ member }: MemberWork): SQL | undefined {
+  return and(
+    eq(representations.delegateId, member.id),
+    not(keptFromDelegate(representations.profileId, member.id)),
+  );
 }
 
 function incoming({ member, db }: MemberWork, offered?: SQL): SQL | undefined {
@@ -44,7 +53,7 @@ export async function listRepresentations(
   const { id: memberId, birthDate } = work.member;
   const offered = offeredTo(work);
   const state = sql<RepresentationState>`case when ${offered} then 'requested' else ${representations.state}::text end`;
-  const directions = { incoming: incoming(work), outgoing: eq(representations.delegateId, memberId) };
+  const directions = { incoming: incoming(work), outgoing: outgoing(work) };
   const page = await newestFirst(work, query, representations.seq, (older, count) =>
     work.db
       .select({
@@ -93,6 +102,7 @@ const claimsInvolving = statement<
         p.birth_date = ${birthDate}::date as may_name
       from profiles p left join claims c on c.profile_id = p.id
       where p.subject_key = ${numberKey} and p.relation <> 'self' and p.state <> 'removed'
+        and not ${madeDespiteDisabling(memberId)}
       union all
       select p.id, c.claimant_id, 'toConfirm', true
       from profiles p join claims c on c.profile_id = p.id where p.holder_id = ${memberId}

@@ -4,7 +4,6 @@ import { actFor, actingFor } from '../access/acting';
 import { isBlockedWith } from '../access/blocked';
 import { lockNumbers, lockProfiles } from '../access/locks';
 import { requireAdult } from '../auth/adults';
-import { disabledBrokers } from '../brokers/tables';
 import { accountWithNumber, requireStillActive } from '../members/lookup';
 import type { MemberWork } from '../members/member';
 import { alert, tell } from '../members/notify';
@@ -13,7 +12,7 @@ import { only } from '../platform/database/statement';
 import { forbidden, invalid, notFound, refused } from '../platform/refusal';
 import { claimProfile, disownProfile } from './claims';
 import { revokeRepresentations } from './ending';
-import { admitNewClient, askSubject, grantRepresentation, requireEligibleDelegate } from './granting';
+import { admitNewClient, askSubject, grantRepresentation, hasShutMeOut, vetDelegate } from './granting';
 import { offeredTo } from './lists';
 import { representations } from './tables';
 
@@ -22,18 +21,6 @@ type Representation = typeof representations.$inferSelect;
 interface Changed {
   id: string;
   state: RepresentationState;
-}
-
-async function hasTurnedMeOff(
-  work: MemberWork,
-  account: { id: string; numberKey: string },
-): Promise<boolean> {
-  const byThem = and(
-    eq(disabledBrokers.subjectKey, account.numberKey),
-    eq(disabledBrokers.setById, account.id),
-    eq(disabledBrokers.brokerId, work.member.id),
-  );
-  return (await work.db.$count(disabledBrokers, byThem)) > 0;
 }
 
 /** The reply never shows whether the number is a member's, or has shut the asker out. */
@@ -50,8 +37,7 @@ export async function requestRepresentation(
   await admitNewClient(work, role);
 
   const account = await accountWithNumber(work, askedKey);
-  const silenced =
-    (await isBlockedWith(work, askedKey)) || (!!account && (await hasTurnedMeOff(work, account)));
+  const silenced = await (account ? hasShutMeOut(work, account) : isBlockedWith(work, askedKey));
   const mine = { delegateId: member.id, askedKey, state: 'requested' } as const;
   const [repeated] = await db
     .update(representations)
@@ -75,7 +61,7 @@ export async function requestRepresentation(
   if (account && !silenced) {
     // Asking again may change the role, but rings no phone.
     if (repeated) tell(work, [account.id], ['representation', 'me']);
-    else await askSubject(work, account);
+    else askSubject(work, account.id);
   }
   return { id, state };
 }
@@ -136,10 +122,10 @@ export async function approveRequest(work: MemberWork, id: string, profileId: st
   const request = await lockRequestToMe(work, id, profileId);
   const { delegateId, role } = request;
   requireAdult(work, (await actFor(work, profileId, 'govern')).birthDate);
-  await requireEligibleDelegate(work, profileId, delegateId);
+  const { mayBeTold } = await vetDelegate(work, profileId, delegateId);
   await grantRepresentation(work, { profileId, delegateId, role }, id);
   announce(work, request);
-  alert(work, [delegateId], { kind: 'requests', text: 'One of your requests was approved.' });
+  if (mayBeTold) alert(work, [delegateId], { kind: 'requests', text: 'One of your requests was approved.' });
   return { id, state: 'active' };
 }
 

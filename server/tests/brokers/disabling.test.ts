@@ -5,7 +5,6 @@ import {
   answering,
   at,
   brokeredPair,
-  formFor,
   interest,
   introduction,
   publishFor,
@@ -70,7 +69,6 @@ describe('disabling a broker', () => {
     await bhavna.call(api.removeProfile, at(bhavna));
     await bhavna.publish('female');
     expect((await devika.attempt(api.introduce, introduction(arjun, bhavna))).body.message).toBe(SENTENCE);
-    expect((await devika.attempt(api.createProfile, formFor(bhavna, 'female'))).body.message).toBe(SENTENCE);
     await devika.call(api.requestRepresentation, { body: { phoneHash: bhavna.hash, role: 'broker' } });
     expect(await bhavna.list(api.representations)).toEqual([]);
   });
@@ -92,7 +90,7 @@ describe('disabling a broker', () => {
   });
 
   it('by one creator binds later profiles for that number, but not another creator’s earlier one', async () => {
-    const { bhavna, devika } = await brokeredPair(world);
+    const { arjun, bhavna, devika } = await brokeredPair(world);
     const [mother, stranger, subject] = [
       await world.join('Sunita'),
       await world.join('Stranger'),
@@ -105,7 +103,10 @@ describe('disabling a broker', () => {
     expect((await mother.attempt(api.sendInterest, interest(son, bhavna))).ok).toBe(true);
 
     await mother.call(api.disableBroker, switchFor(son, devika));
-    expect((await devika.attempt(api.createProfile, formFor(subject, 'male'))).body.message).toBe(SENTENCE);
+    const aunt = await world.join('Meena');
+    const later = await publishFor(aunt, subject.at(world), 'male');
+    await devika.sync(aunt);
+    expect((await devika.attempt(api.introduce, introduction(arjun, later))).body.message).toBe(SENTENCE);
   });
 
   it('revives nothing when undone', async () => {

@@ -2,7 +2,14 @@ import { api } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import type { Facts } from '../facts';
 import { interestNeeds, pairNeeds } from '../oracle/contact';
-import { delegateRoleOf, hasDisabled, holderNeeds, holds, holdsOrHelps, isShutOut } from '../oracle/roles';
+import {
+  delegateRoleOf,
+  hasDisabled,
+  holderNeeds,
+  holds,
+  holdsOrHelps,
+  isRefusedAsDelegate,
+} from '../oracle/roles';
 import { admits, isShownContact, seesWhileActing } from '../oracle/sight';
 import type { Stage } from '../stage';
 import { uniqueWord } from '../words';
@@ -35,7 +42,7 @@ const askBroker = action({
       holderApproves: represents || holds(facts, by, from),
       brokerIsWorking: broker.brokerMode,
       brokerNotDisabled: !hasDisabled(facts, from, broker.id),
-      brokerNotBlocked: !isShutOut(facts, broker, from),
+      brokerNotBlocked: !isRefusedAsDelegate(facts, broker, from),
       brokerIsNotTarget: !(to.isOwn && to.holder === broker),
     };
   },

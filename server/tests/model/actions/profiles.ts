@@ -1,6 +1,7 @@
 import { api, type Gender } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import { bornAgo } from '../../support';
+import { ownerOf } from '../oracle/network';
 import { hasOwnProfile, holderNeeds, holds, holdsOrHelps } from '../oracle/roles';
 import { eligibleForFeed, markOf, seesWhileActing, sightOf } from '../oracle/sight';
 import type { Stage } from '../stage';
@@ -48,14 +49,12 @@ const createForAnother = action({
     });
   },
   needs({ by, number, role, isAdult, agreed }, facts) {
-    const disablings = facts.disablings.filter((row) => row.brokerId === by.id && row.subjectKey === number);
     return {
       isAdult,
       agreed,
       someoneElse: number !== by.numberKey,
       inBrokerMode: role === 'helper' || by.brokerMode,
       noneYet: !facts.liveProfiles.some(({ holder, subjectKey }) => holder === by && subjectKey === number),
-      notDisabled: disablings.length === 0 || undefined,
     };
   },
   act({ by, subject, role, isAdult, agreed }, stage) {
@@ -72,6 +71,11 @@ const createForAnother = action({
     return stage.write(by, api.createProfile, {
       body: { ...subject.profileForm('other'), ...varied(stage), ...forAnother },
     });
+  },
+  ensures({ by, number }, after, before) {
+    const wasDisabled = before.disablings.some((row) => row.brokerId === by.id && row.subjectKey === number);
+    const made = after.liveProfiles.find((row) => row.holderId === by.id && row.subjectKey === number);
+    expect(made?.awaitsSubject).toBe(wasDisabled || !!ownerOf(before, number));
   },
 });
 

@@ -2,7 +2,7 @@ import { api, type Route } from '@matchmaking/contract';
 import { expect } from 'vitest';
 import type { Facts, Member, Profile } from '../facts';
 import { areBlocked, ownerOf } from '../oracle/network';
-import { delegateRoleOf, hasDisabled, hasOwnProfile, holds, isShutOut } from '../oracle/roles';
+import { delegateRoleOf, hasDisabled, hasOwnProfile, holds, isRefusedAsDelegate } from '../oracle/roles';
 import type { Stage } from '../stage';
 import { action, at, byEveryone, circleOf } from './action';
 
@@ -65,7 +65,7 @@ const approveRepresentation = action({
     ...answerNeeds(option),
     holds: holds(facts, option.by, profile),
     notDisabled: !hasDisabled(facts, profile, option.delegate.id),
-    notBlocked: !isShutOut(facts, option.delegate, profile),
+    notBlocked: !isRefusedAsDelegate(facts, option.delegate, profile),
   }),
   act: ({ by, request, profile }, stage) =>
     stage.write(by, api.approveRepresentation, { ...at(request), body: { profileId: profile.id } }),
@@ -120,7 +120,8 @@ function subjectNeeds({ by, profile }: { by: Member; profile: Profile }, facts: 
 function expectHandedOver(after: Facts, before: Facts, profile: Profile, keepCreator: boolean) {
   expect(after.profile(profile.id).holder.numberKey, 'the subject holds it').toBe(profile.subjectKey);
   const delegates = after.members.filter((member) => delegateRoleOf(after, member, profile));
-  const staying = keepCreator && delegateRoleOf(before, profile.holder, profile) ? [profile.holderId] : [];
+  const mayStay = keepCreator && !hasDisabled(after, after.profile(profile.id), profile.holderId);
+  const staying = mayStay && delegateRoleOf(before, profile.holder, profile) ? [profile.holderId] : [];
   expect(
     delegates.map(({ id }) => id),
     'only the creator may stay on',

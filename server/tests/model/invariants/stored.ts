@@ -3,7 +3,7 @@ import type { Db } from '../../../src/platform/database/database';
 import { factsAt, type Facts } from '../facts';
 import { readTables } from '../tables';
 import { areBlocked, yearsOld } from '../oracle/network';
-import { awaitsSubject, delegateRoleOf, hasDisabled, isShutOut } from '../oracle/roles';
+import { awaitsSubject, delegateRoleOf, hasDisabled, isRefusedAsDelegate, isShutOut } from '../oracle/roles';
 
 /** The rows that come after `limit` others with the same key. */
 function beyond<Row>(limit: number, rows: Row[], keyOf: (row: Row) => unknown) {
@@ -54,7 +54,7 @@ const blocking: Invariants = {
       return a && b && areBlocked(facts, isHeldBack ? a.actingNumbers : a.numbers, b.numbers);
     }),
   'nobody represents a profile across a block': (facts) =>
-    delegations(facts).filter(({ delegate, profile }) => isShutOut(facts, delegate, profile)),
+    delegations(facts).filter(({ delegate, profile }) => isRefusedAsDelegate(facts, delegate, profile)),
   'nobody carries an approach across a block': (facts) =>
     pending(facts.approaches).filter(
       ({ carrierId, a, b }) =>
@@ -69,6 +69,8 @@ const approaching: Invariants = {
     underWay(facts).filter(({ a, b }) =>
       [a, b].some((side) => !side?.holder.isActive || side.state === 'removed'),
     ),
+  'two profiles of one person never meet': ({ approaches }) =>
+    approaches.filter(({ a, b, hiddenFromB }) => a.subjectKey === b.subjectKey && !hiddenFromB),
   'a matched profile has no pending approach': ({ approaches }) =>
     pending(approaches).filter(({ a, b }) => a.state === 'matched' || b.state === 'matched'),
   'no profile sends more than 20 of a kind in a day': ({ approaches }) =>

@@ -7,8 +7,11 @@ import { sidesOf } from '../oracle/sight';
 function checkNewApproach(after: Facts, approach: Approach) {
   expect(+approach.expiresAt - +after.now, 'an approach lasts 30 days').toBe(30 * DAY_MS);
   for (const { other, hidden } of sidesOf(approach)) {
-    expect(hidden, 'an approach is held back exactly while the other side awaits its subject').toBe(
-      awaitsSubject(after, other),
+    expect(
+      hidden,
+      'an approach is held back exactly while the other side awaits its subject, or is the same person',
+    ).toBe(
+      awaitsSubject(after, other) || (other === approach.a && other.subjectKey === approach.b.subjectKey),
     );
   }
 }
