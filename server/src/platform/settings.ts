@@ -32,6 +32,8 @@ export interface Settings {
   codeRequestsPerIpHour: number;
   requestsPerMemberMinute: number;
   grievanceContact: string | undefined;
+  /** Where the web app may send its crash reports. */
+  sentryOrigin: string | undefined;
   logLevel: string;
 }
 
@@ -41,12 +43,12 @@ const INDIA_AND_DIASPORA = 'IN,US,CA,GB,IE,DE,NL,AU,NZ,SG,MY,AE,SA,QA,KW,OM,BH';
 
 const count = (min: number, max: number): z.ZodType<number, number | string> => wholeNumber('It', min, max);
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
-const webAddress = z
-  .url({
-    protocol: /^https?$/,
-    error: 'It must be an address that starts with http:// or https://.',
-    abort: true,
-  })
+const httpUrl = z.url({
+  protocol: /^https?$/,
+  error: 'It must be an address that starts with http:// or https://.',
+  abort: true,
+});
+const webAddress = httpUrl
   .refine((url) => !new URL(url).username, 'It cannot have a user name before the host.')
   .transform((url) => url.replace(/\/+$/, ''));
 const countryCode = z
@@ -94,6 +96,7 @@ const variables = z.object({
   CODE_REQUESTS_PER_IP_HOUR: count(1, 1_000_000_000).default(60),
   REQUESTS_PER_MEMBER_MINUTE: count(1, 100_000_000).default(3000),
   GRIEVANCE_CONTACT: z.string().max(300, 'It can be at most 300 characters.').optional(),
+  SENTRY_DSN: httpUrl.optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -155,6 +158,7 @@ export function readSettings(environment: Environment): Settings {
     codeRequestsPerIpHour: given.CODE_REQUESTS_PER_IP_HOUR,
     requestsPerMemberMinute: given.REQUESTS_PER_MEMBER_MINUTE,
     grievanceContact: given.GRIEVANCE_CONTACT,
+    sentryOrigin: given.SENTRY_DSN && new URL(given.SENTRY_DSN).origin,
     logLevel: given.LOG_LEVEL,
   };
 }

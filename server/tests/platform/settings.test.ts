@@ -37,6 +37,7 @@ test.each([
   ['SECRET_KEY', { DATABASE_URL: 'postgres://db/app' }],
   ['SECRET_KEY', { SECRET_KEY: 'hunter2' }],
   ['SMS_GATEWAY_URL', { SMS_GATEWAY_URL: 'ftp://hunter2' }],
+  ['SENTRY_DSN', { SENTRY_DSN: 'hunter2' }],
   ['ALLOWED_COUNTRIES', { ALLOWED_COUNTRIES: 'IN,UK' }],
   ['CODE_REQUESTS_PER_IP_HOUR', { CODE_REQUESTS_PER_IP_HOUR: '0' }],
   ['S3_SECRET_ACCESS_KEY', { S3_BUCKET_URL: 'https://s3.example/photos', S3_ACCESS_KEY_ID: 'hunter2' }],

@@ -2,8 +2,8 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, expect, test } from 'vitest';
-import { useWorld } from '../support';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startWorld, useWorld } from '../support';
 
 const script = `index-${'0a'.repeat(16)}.js`;
 const folder = mkdtempSync(join(tmpdir(), 'matchmaking-web-'));
@@ -34,4 +34,13 @@ test('a file named after its content is sent compressed, to be kept for good', a
 test("nothing outside the app's folder is served", async () => {
   const response = await fetch(`${world.url}/..%2fbeside.txt`);
   expect([response.ok, await response.text()]).toEqual([false, expect.not.stringContaining('private')]);
+});
+
+test('the page may connect to no other host than that of the Sentry DSN', async () => {
+  const reporting = await startWorld({ SENTRY_DSN: 'https://key@errors.example:9000/sentry/7' });
+  onTestFinished(() => reporting.stop());
+  const allowedBy = async ({ url }: { url: string }) =>
+    (await fetch(url)).headers.get('content-security-policy')?.match(/connect-src ([^;]*)/)?.[1];
+  expect(await allowedBy(world)).toBe("'self' blob: data:");
+  expect(await allowedBy(reporting)).toBe("'self' blob: data: https://errors.example:9000");
 });

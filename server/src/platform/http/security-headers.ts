@@ -1,7 +1,7 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 import type { Settings } from '../settings';
 
-export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
+export function securityHeaders({ publicUrl, sentryOrigin }: Settings): FastifyHelmetOptions {
   const overTls = publicUrl.startsWith('https:');
   return {
     strictTransportSecurity: overTls && { includeSubDomains: false },
@@ -18,7 +18,7 @@ export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
         // Photos need a token, so the app fetches them and shows them from memory.
         imgSrc: ["'self'", 'blob:', 'data:'],
         fontSrc: ["'self'", 'data:'],
-        connectSrc: ["'self'", 'blob:', 'data:', 'https://*.sentry.io'],
+        connectSrc: ["'self'", 'blob:', 'data:', ...(sentryOrigin ? [sentryOrigin] : [])],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],
