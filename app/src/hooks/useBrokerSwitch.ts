@@ -1,7 +1,7 @@
 import { api, type MyProfile, type Person, type ProfileBroker } from '@matchmaking/contract';
 import { isOwnProfile } from '../components/profiles/profileRole';
 import { t } from '../i18n';
-import { queueOrExplain } from '../services/approachMoves';
+import { queueOrExplain } from '../services/outbox';
 import { confirm, toast } from '../store/overlays';
 import { useQueuedWrites } from './useOutboxEntries';
 

@@ -4,14 +4,12 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { ReadStatus } from '../components/common/States';
 import { markRead } from '../services/realtime';
-import { useQueuedWrites } from './useOutboxEntries';
+import { useBlockedIds } from './useOutboxEntries';
 import { usePagedRead, useRead, type PagedRead } from './useRead';
 
 /** Shows a conversation as the server will, once a queued block has reached it. */
 function useQueuedBlocks(): (conversation: Conversation) => Conversation {
-  const blocked = useQueuedWrites([api.block]).flatMap(({ status, hides = [] }) =>
-    status === 'refused' ? [] : hides,
-  );
+  const blocked = useBlockedIds();
   return (conversation) =>
     blocked.some((id) => id === conversation.id || id === conversation.other?.profileId)
       ? { ...conversation, state: 'closed', other: null, unread: 0 }
@@ -25,7 +23,7 @@ export function useConversations(): PagedRead<Conversation> {
 
 /** The unread messages in chats that a queued block closes. Nothing is read while there is none. */
 export function useUnreadBehindBlocks(): number {
-  const isQueued = useQueuedWrites([api.block]).length > 0;
+  const isQueued = useBlockedIds().length > 0;
   const applyBlocks = useQueuedBlocks();
   const { items } = usePagedRead(api.conversations, isQueued ? {} : null);
   return items.reduce((sum, chat) => sum + chat.unread - applyBlocks(chat).unread, 0);

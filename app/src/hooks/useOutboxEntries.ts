@@ -28,6 +28,13 @@ export function useQueuedWrites<R extends Route>(routes?: readonly R[]): QueuedW
   return writes as QueuedWrite<RouteInput<R>>[];
 }
 
+/** The member, profile and conversation ids that a queued block covers. */
+export function useBlockedIds(): string[] {
+  return useQueuedWrites([api.block]).flatMap(({ status, hides = [] }) =>
+    status === 'refused' ? [] : hides,
+  );
+}
+
 /** Tells whether a queued block, disable or mark hides any of the given ids. */
 export function useIsHidden(): (...ids: (string | null | undefined)[]) => boolean {
   const hidden = useOutbox(

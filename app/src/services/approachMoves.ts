@@ -1,17 +1,9 @@
-import {
-  api,
-  LIMITS,
-  type ApproachKind,
-  type Route,
-  type RouteInput,
-  type RouteReply,
-} from '@matchmaking/contract';
+import { api, LIMITS, type ApproachKind } from '@matchmaking/contract';
 import { t } from '../i18n';
 import { confirm, toast } from '../store/overlays';
 import { celebrate } from './haptics';
-import { queueWrite } from './outbox';
-import type { Delivery } from './outbox/delivery';
-import { useOutbox, type WriteDetails } from './outbox/entries';
+import { queueOrExplain } from './outbox';
+import { useOutbox } from './outbox/entries';
 
 /** A pending interest or introduction, as one of its sides sees it. */
 export interface Answerable {
@@ -39,17 +31,6 @@ export const MOVE_ROUTES = [
   api.endRepresentation,
   ...Object.values(WITHDRAWALS),
 ];
-
-/** For writes made from list rows, where several can be under way at once and none has a place for an error. */
-export async function queueOrExplain<R extends Route>(
-  route: R,
-  input: RouteInput<R>,
-  details: WriteDetails,
-): Promise<Delivery<RouteReply<R>>> {
-  const delivery = await queueWrite(route, input, details);
-  if (delivery.status === 'refused') toast(delivery.error.message, 'error');
-  return delivery;
-}
 
 function isBeingSettled(id: string): boolean {
   return useOutbox

@@ -1,7 +1,7 @@
 import { api, type RepresentationRow } from '@matchmaking/contract';
 import { t } from '../i18n';
 import { confirm, toast } from '../store/overlays';
-import { queueOrExplain } from './approachMoves';
+import { queueOrExplain } from './outbox';
 
 /** Asks, then ends a representation from either side, or takes back a request for one. */
 export async function endRepresentation(

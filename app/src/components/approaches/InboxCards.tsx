@@ -5,10 +5,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { BrokerLink } from '../broker/BrokerLink';
 import { Button, Card } from '../common';
 import { CounterpartRow } from '../profiles/CounterpartRow';
+import { SafetyButton, type OpenSafety } from '../safety/SafetyButton';
 import { AcceptButton, DeclineButton, Moves, WithdrawButton } from './MoveButtons';
 import { QuotedNote, StatusLine } from './RowParts';
 import { approachStatus, nameInSentence, requestStatus } from './rowStatus';
-import { SafetyButton, type OpenSafety } from './SafetyButton';
 
 interface InboxCardProps<Row> {
   row: Row;

@@ -1,6 +1,6 @@
 import { api, type MyProfile, type ProfileBroker } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
-import { useQueuedWrites } from '../../hooks/useOutboxEntries';
+import { useBlockedIds } from '../../hooks/useOutboxEntries';
 import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -26,9 +26,7 @@ export function BrokerSwitches({ profile }: { profile: MyProfile }): ReactElemen
     { keepPrevious: search !== '' },
   );
   // Not `useIsHidden`: a queued disable hides a broker elsewhere, but their switch has to stay.
-  const blocked = useQueuedWrites([api.block]).flatMap(({ status, hides = [] }) =>
-    status === 'refused' ? [] : hides,
-  );
+  const blocked = useBlockedIds();
   const shown = brokers.items.filter(({ userId }) => !blocked.includes(userId));
 
   return (

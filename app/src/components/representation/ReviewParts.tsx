@@ -2,7 +2,6 @@ import type { DelegateRole, Person } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { SafetyButton, useSharedSafetySheet } from '../approaches/SafetyButton';
 import {
   AppText,
   Card,
@@ -16,6 +15,7 @@ import {
   Stack,
 } from '../common';
 import type { ReadStatus } from '../common/States';
+import { SafetyButton, useSharedSafetySheet } from '../safety/SafetyButton';
 
 /** Whoever is asking, with the way to their card when they have one for this member. */
 export function Asker({

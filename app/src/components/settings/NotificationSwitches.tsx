@@ -2,8 +2,7 @@ import { api, type NotificationChoices } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { useQueuedWrites } from '../../hooks/useOutboxEntries';
 import { t } from '../../i18n';
-import { queueWrite } from '../../services/outbox';
-import { toast } from '../../store/overlays';
+import { queueOrExplain } from '../../services/outbox';
 import { SettingsGroup, SwitchRow } from '../common';
 
 const ICONS = {
@@ -15,10 +14,9 @@ const ICONS = {
 
 type Kind = keyof NotificationChoices;
 
-async function choose(kind: Kind, isOn: boolean): Promise<void> {
+function choose(kind: Kind, isOn: boolean): void {
   const label = t('settings.notifications.queuedLabel', { kind: t(`settings.notifications.${kind}`) });
-  const delivery = await queueWrite(api.updateMe, { body: { notifications: { [kind]: isOn } } }, { label });
-  if (delivery.status === 'refused') toast(delivery.error.message, 'error');
+  void queueOrExplain(api.updateMe, { body: { notifications: { [kind]: isOn } } }, { label });
 }
 
 export function NotificationSwitches({ saved }: { saved: NotificationChoices }): ReactElement {
@@ -33,7 +31,7 @@ export function NotificationSwitches({ saved }: { saved: NotificationChoices }):
           icon={ICONS[kind]}
           title={t(`settings.notifications.${kind}`)}
           value={choices[kind]}
-          onChange={(isOn) => void choose(kind, isOn)}
+          onChange={(isOn) => choose(kind, isOn)}
         />
       ))}
     </SettingsGroup>

@@ -1,7 +1,6 @@
 import { api, type InboxTab, type MyProfile } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
 import { ApproachCard, SentRequestCard } from '../../components/approaches/InboxCards';
-import { useSharedSafetySheet } from '../../components/approaches/SafetyButton';
 import {
   EmptyState,
   PagedList,
@@ -11,6 +10,7 @@ import {
   UnsentWrites,
 } from '../../components/common';
 import { ActingForStrip } from '../../components/profiles/ActingForStrip';
+import { useSharedSafetySheet } from '../../components/safety/SafetyButton';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useInbox } from '../../hooks/useInbox';
 import { useQueuedWrites } from '../../hooks/useOutboxEntries';

@@ -63,6 +63,17 @@ export async function queueWrite<R extends Route>(
   return firstAttempt(entry.id) as Promise<Delivery<RouteReply<R>>>;
 }
 
+/** For rows and switches, where several writes can be under way at once and none has a place for an error. */
+export async function queueOrExplain<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  details: WriteDetails,
+): Promise<Delivery<RouteReply<R>>> {
+  const delivery = await queueWrite(route, input, details);
+  if (delivery.status === 'refused') toast(delivery.error.message, 'error');
+  return delivery;
+}
+
 export function retryNow(): void {
   changeEntries(isUnsent, { status: 'sending' });
   reconnectNow();

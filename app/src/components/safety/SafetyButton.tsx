@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { IconButton } from '../common';
-import type { SafetySubject } from '../safety/ReportForm';
-import { SafetySheet } from '../safety/SafetySheet';
+import type { SafetySubject } from './ReportForm';
+import { SafetySheet } from './SafetySheet';
 
 export type OpenSafety = (subject: SafetySubject) => void;
 
