@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { approachBindings } from './approaches/routes';
 import { authBindings } from './auth/routes';
 import { brokerBindings } from './brokers/routes';
@@ -59,7 +59,9 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) => sendFailure(notFound(), request, reply));
 
-  await app.register(helmet, securityHeaders(settings));
+  // Fastify's own plugin would work the headers out again for every request.
+  const secure = helmet(securityHeaders(settings));
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(rateLimit, { global: false });
   await app.register(apiRoutes, { services, bindings });
   await app.register(moderationConsole, { services, prefix: '/moderation' });

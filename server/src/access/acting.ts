@@ -1,13 +1,13 @@
 import type { MyProfile, Power } from '@matchmaking/contract';
 import type { MemberWork } from '../members/member';
 import { forbidden, type Refusal } from '../platform/refusal';
-import { factsForActing, type ProfileFacts } from './facts';
+import { factsForActing, type ActingFacts } from './facts';
 import { see } from './sight';
 
 type Role = MyProfile['role'];
 
 /** A profile that the signed-in member holds or represents. */
-export interface Acting extends ProfileFacts {
+export interface Acting extends ActingFacts {
   role: Role;
   /** Whatever the member sends for it must be vouched. A holder can be its broker too. */
   actsAsBroker: boolean;
@@ -40,17 +40,13 @@ function powersOf(role: Role, actsAsBroker: boolean, brokerMode: boolean): Power
 export async function actingFor(work: MemberWork, ids: readonly string[]): Promise<Map<string, Acting>> {
   const { id: viewerId, numberKey: viewerKey } = work.member;
   const acting = new Map<string, Acting>();
-  for (const { viewerBrokerMode, ...profile } of await factsForActing(work.db, {
-    viewerId,
-    viewerKey,
-    ids,
-  })) {
+  for (const profile of await factsForActing(work.db, { viewerId, viewerKey, ids })) {
     const delegateRole = profile.holderActive && !profile.blocksViewer ? profile.delegateRole : null;
-    const role = profile.holderId === viewerId ? 'holder' : delegateRole;
+    const role: Role | null = profile.holderId === viewerId ? 'holder' : delegateRole;
     if (!role) continue;
     const actsAsBroker = profile.delegateRole === 'broker';
-    const powers = powersOf(role, actsAsBroker, viewerBrokerMode);
-    acting.set(profile.id, { ...profile, role, actsAsBroker, powers });
+    const powers = powersOf(role, actsAsBroker, profile.viewerBrokerMode);
+    acting.set(profile.id, Object.assign(profile, { role, actsAsBroker, powers }));
   }
   return acting;
 }

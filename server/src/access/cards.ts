@@ -10,6 +10,7 @@ import {
 import type { MemberWork } from '../members/member';
 import type { Work } from '../platform/work';
 import { isBelowMarriageAge } from '../profiles/marriage-age';
+import type { Particulars } from '../profiles/particulars';
 import { seesWholeInbox, type Acting } from './acting';
 import { seesPending } from './contact';
 import type { ProfileFacts } from './facts';
@@ -22,7 +23,7 @@ export function cardOf(work: Work, profile: Sighting): ProfileCard {
     age: ageOn(profile.birthDate, work.today),
     city: profile.city,
     occupation: profile.occupation,
-    photoId: profile.photoIds[0] ?? null,
+    photoId: profile.photoId,
     degree: profile.degree,
     managedByFamily: profile.relation !== 'self',
   };
@@ -61,22 +62,22 @@ export function standingOf(work: MemberWork, acting: Acting, other: Sighting): S
 type ShownFields = Pick<ProfileDetail, keyof ProfileDetail & keyof ManagedProfile>;
 
 /** The fields that everyone who sees a profile in full is shown. */
-export function shownFieldsOf(work: Work, profile: ProfileFacts): ShownFields {
+export function shownFieldsOf(work: Work, profile: ProfileFacts, particulars: Particulars): ShownFields {
   return {
     id: profile.id,
     displayName: profile.displayName,
     gender: profile.gender,
     age: ageOn(profile.birthDate, work.today),
-    maritalStatus: profile.maritalStatus,
+    maritalStatus: particulars.maritalStatus,
     city: profile.city,
-    religion: profile.religion,
-    community: profile.community,
-    motherTongue: profile.motherTongue,
-    education: profile.education,
+    religion: particulars.religion,
+    community: particulars.community,
+    motherTongue: particulars.motherTongue,
+    education: particulars.education,
     occupation: profile.occupation,
-    heightCm: profile.heightCm,
-    about: profile.about,
-    photoIds: profile.photoIds,
+    heightCm: particulars.heightCm,
+    about: particulars.about,
+    photoIds: particulars.photoIds,
     belowMarriageAge: isBelowMarriageAge(work, profile),
   };
 }

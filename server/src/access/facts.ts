@@ -1,15 +1,32 @@
 import type { ApproachKind, DelegateRole, MarkKind } from '@matchmaking/contract';
 import { sql, type SQL } from 'drizzle-orm';
+import { NETWORK_VERSION } from '../network/change-log';
 import { anyOf, statement, type Statement } from '../platform/database/statement';
 import type { ProfileRow } from '../profiles/tables';
 import { hasDisabled } from './predicates';
 
+type Field =
+  | 'id'
+  | 'slot'
+  | 'holderId'
+  | 'subjectKey'
+  | 'relation'
+  | 'state'
+  | 'awaitsSubject'
+  | 'onHold'
+  | 'displayName'
+  | 'gender'
+  | 'birthDate'
+  | 'city'
+  | 'occupation'
+  | 'visibleDegree'
+  | 'contactableDegree';
+
 /** A profile, its holder, and how the viewer stands with it. It decides nothing: `sight.ts` does. */
-export interface ProfileFacts extends Omit<ProfileRow, 'firstPublishedAt' | 'createdAt' | 'updatedAt'> {
-  everPublished: boolean;
+export interface ProfileFacts extends Pick<ProfileRow, Field> {
+  photoId: string | null;
   holderNode: number;
   holderKey: string;
-  holderName: string;
   holderActive: boolean;
   /** The viewer's active representation of it. */
   delegateRole: DelegateRole | null;
@@ -35,6 +52,11 @@ export interface PairFacts {
   iDeclined: boolean;
 }
 
+/** Read beside a profile's facts, so that the network index need not ask for it. */
+export interface Versioned {
+  networkVersion?: number;
+}
+
 export interface Viewpoint {
   viewerId: string;
   viewerKey: string;
@@ -46,6 +68,8 @@ export interface PairViewpoint extends Viewpoint {
   actingHolderKey: string | null;
   now: Date;
 }
+
+const VERSION_COLUMN = sql`${NETWORK_VERSION} as "networkVersion"`;
 
 type Values<Params> = Record<keyof Params, SQL | ReturnType<typeof sql.placeholder>>;
 
@@ -70,12 +94,9 @@ function profileColumns({ viewerId, viewerKey }: Values<Viewpoint>): SQL {
   return sql`
     p.id, p.slot, p.holder_id as "holderId", p.subject_key as "subjectKey", p.relation, p.state,
     p.awaits_subject as "awaitsSubject", p.on_hold as "onHold", p.display_name as "displayName", p.gender,
-    p.seeking, p.birth_date::text as "birthDate", p.marital_status as "maritalStatus", p.city, p.religion,
-    p.community, p.mother_tongue as "motherTongue", p.education, p.occupation, p.height_cm as "heightCm",
-    p.about, p.photo_ids as "photoIds", p.visible_degree as "visibleDegree",
-    p.contactable_degree as "contactableDegree", p.first_published_at is not null as "everPublished",
-    h.node as "holderNode", h.number_key as "holderKey", h.name as "holderName",
-    h.status = 'active' as "holderActive",
+    p.birth_date::text as "birthDate", p.city, p.occupation, p.photo_ids[1] as "photoId",
+    p.visible_degree as "visibleDegree", p.contactable_degree as "contactableDegree",
+    h.node as "holderNode", h.number_key as "holderKey", h.status = 'active' as "holderActive",
     ${ifAny(delegations, sql`(select role from ${delegations} and profile_id = p.id)`)} as "delegateRole",
     ${blocksAny(sql`${viewerKey}::uuid`)} as "blocksViewer",
     ${ifAny(sql`disabled_brokers where broker_id = ${viewerId}`, hasDisabled(viewerId))} is true as "disabledViewer"`;
@@ -113,11 +134,13 @@ function pairColumns({ actingId, actingSubjectKey, actingHolderKey, now }: Value
 
 function factsBy<Key>(
   column: 'id' | 'slot',
-): Statement<PairViewpoint & { keys: readonly Key[] }, ProfileFacts & PairFacts> {
+): Statement<PairViewpoint & { keys: readonly Key[] }, ProfileFacts & PairFacts & Versioned> {
+  // Slots come from the index, which has caught up already.
+  const version = column === 'id' ? sql`, ${VERSION_COLUMN}` : undefined;
   return statement(
     `facts_by_${column}`,
     (params) => sql`
-      select ${profileColumns(params)}, ${pairColumns(params)}
+      select ${profileColumns(params)}, ${pairColumns(params)} ${version}
       from profiles p join members h on h.id = p.holder_id
       where p.${sql.raw(column)} = ${anyOf(params.keys, column === 'id' ? 'uuid' : 'int')} and p.state <> 'removed'`,
   );
@@ -126,14 +149,17 @@ function factsBy<Key>(
 export const factsByIds = factsBy<string>('id');
 export const factsBySlots = factsBy<number>('slot');
 
+export interface ActingFacts extends ProfileFacts, Versioned, Pick<ProfileRow, 'seeking'> {
+  everPublished: boolean;
+  viewerBrokerMode: boolean;
+}
+
 /** The viewer's own row is read again here, after the caller's locks. */
-export const factsForActing = statement<
-  Viewpoint & { ids: readonly string[] },
-  ProfileFacts & { viewerBrokerMode: boolean }
->(
+export const factsForActing = statement<Viewpoint & { ids: readonly string[] }, ActingFacts>(
   'facts_for_acting',
   (params) => sql`
-    select ${profileColumns(params)}, viewer.broker_mode as "viewerBrokerMode"
+    select ${profileColumns(params)}, p.seeking, p.first_published_at is not null as "everPublished",
+      viewer.broker_mode as "viewerBrokerMode", ${VERSION_COLUMN}
     from profiles p
     join members h on h.id = p.holder_id
     join members viewer on viewer.id = ${params.viewerId} and viewer.status = 'active'

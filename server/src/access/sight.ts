@@ -2,7 +2,14 @@ import { daysAfter, LIMITS, type Degree } from '@matchmaking/contract';
 import type { MemberWork } from '../members/member';
 import { notFound } from '../platform/refusal';
 import { dealingsWith, hasPastTies, openDeclines, type Dealing } from './dealings';
-import { factsByIds, factsBySlots, type PairFacts, type PairViewpoint, type ProfileFacts } from './facts';
+import {
+  factsByIds,
+  factsBySlots,
+  type PairFacts,
+  type PairViewpoint,
+  type ProfileFacts,
+  type Versioned,
+} from './facts';
 
 /** `veiled` shows an age and a city, and nothing else. */
 type Sight = 'none' | 'veiled' | 'full';
@@ -87,12 +94,12 @@ async function openDecliners(
 async function judge(
   work: MemberWork,
   acting: ProfileFacts | undefined,
-  profiles: (ProfileFacts & PairFacts)[],
+  profiles: (ProfileFacts & PairFacts & Versioned)[],
   knownDegrees?: (Degree | null)[],
 ): Promise<{ sightings: Sighting[]; undecided: Sighting[] }> {
   for (const profile of profiles) forgetUnproven(work, acting, profile);
   const decliners = await openDecliners(work, acting, profiles);
-  const graph = await work.network();
+  const graph = await work.network(profiles[0]?.networkVersion);
   const nodes = profiles.map((profile) => profile.holderNode);
   const degrees = knownDegrees ?? graph.degreesFrom(work.member.node, nodes);
   const forAnother = acting && acting.holderId !== work.member.id;

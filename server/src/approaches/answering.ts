@@ -1,11 +1,12 @@
 import type { ApproachKind, Outcome } from '@matchmaking/contract';
-import { and, eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { actingFor, type Acting } from '../access/acting';
 import type { ProfileFacts } from '../access/facts';
 import { lockProfiles } from '../access/locks';
 import { examine } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import { alert } from '../members/notify';
+import { prepared, statement } from '../platform/database/statement';
 import { forbidden, notFound, refused } from '../platform/refusal';
 import { accept, decline, requirePending, shownState, withdraw, type Side } from './lifecycle';
 import { isEntitled, isInInbox, sideOf, type Move } from './moves';
@@ -24,20 +25,26 @@ const NOT_ENTITLED: Record<Move, string> = {
   withdraw: 'Only its sender can withdraw it.',
 };
 
+const endsOf = statement<Target, { a: string; b: string }>(
+  'ends_of_approach',
+  ({ id, kind }) =>
+    sql`select profile_a as a, profile_b as b from approaches where id = ${id} and kind = ${kind}`,
+);
+
+const lockApproach = prepared<Target, Approach>('lock_approach', (db, { id }) =>
+  db.select().from(approaches).where(eq(approaches.id, id)).for('no key update'),
+);
+
 /** The approach as it stands under its locks, and the profile for which the member may make the move. */
 async function lockForMove(
   work: MemberWork,
   target: Target,
   move: Move,
 ): Promise<{ approach: Approach; acting: Acting }> {
-  const thisOne = and(eq(approaches.id, target.id), eq(approaches.kind, target.kind));
-  const [ends] = await work.db
-    .select({ a: approaches.profileA, b: approaches.profileB })
-    .from(approaches)
-    .where(thisOne);
+  const [ends] = await endsOf(work.db, target);
   if (!ends) throw notFound();
   await lockProfiles(work, [ends.a, ends.b], [work.member.numberKey]);
-  const [approach] = await work.db.select().from(approaches).where(thisOne).for('no key update');
+  const [approach] = await lockApproach(work.db, target);
   if (!approach) throw notFound();
 
   const sides = [...(await actingFor(work, [ends.a, ends.b])).values()].filter((side) =>

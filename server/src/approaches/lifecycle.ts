@@ -11,7 +11,7 @@ import { closeRequests } from '../brokers/request-closing';
 import { brokerRequests } from '../brokers/tables';
 import { openConversation } from '../chat/threads';
 import { tellTeams } from '../members/notify';
-import { only } from '../platform/database/statement';
+import { only, prepared, statement } from '../platform/database/statement';
 import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { approaches, declines, type Approach } from './tables';
@@ -41,8 +41,11 @@ export function deadlineOf(now: Date, row: { state: string; expiresAt: Date }): 
   return stateAt(now, row) === 'pending' ? row.expiresAt.toISOString() : null;
 }
 
+/** Spelled out rather than sent as a value, so that a kept plan can use the indexes of pending rows. */
+const IS_UNSETTLED = sql`${approaches.state} = 'pending'`;
+
 export function isPending(now: Date | Placeholder): SQL {
-  return sql`(${eq(approaches.state, 'pending')} and ${gt(approaches.expiresAt, now)})`;
+  return sql`(${IS_UNSETTLED} and ${gt(approaches.expiresAt, now)})`;
 }
 
 /** An introduction tells neither side why it closed. */
@@ -78,18 +81,37 @@ async function announce(work: Work, changed: Approach[], toHiddenSides = false):
   await tellTeams(work, profileIds, ['approaches', 'feed'], carriers);
 }
 
-async function move(work: Work, { id }: Approach, changes: Partial<Approach>): Promise<Approach> {
-  const settledAt = changes.state ? work.now : null;
-  const moved = await work.db
-    .update(approaches)
-    .set({ ...changes, settledAt })
-    .where(and(eq(approaches.id, id), eq(approaches.state, 'pending')))
-    .returning();
+type Progress = Pick<Approach, 'state' | 'answerA' | 'answerB'>;
+
+const saveMove = prepared<Progress & Pick<Approach, 'id' | 'settledAt'>, Approach>(
+  'move_approach',
+  (db, { id, state, answerA, answerB, settledAt }) =>
+    db
+      .update(approaches)
+      .set({
+        state: sql`${state}`,
+        answerA: sql`${answerA}`,
+        answerB: sql`${answerB}`,
+        settledAt: sql`${settledAt}`,
+      })
+      .where(and(eq(approaches.id, id), IS_UNSETTLED))
+      .returning(),
+);
+
+/** The caller has read `approach` under its row lock. */
+async function move(work: Work, approach: Approach, changes: Partial<Progress>): Promise<Approach> {
+  const moved = await saveMove(work.db, {
+    ...approach,
+    ...changes,
+    settledAt: changes.state ? work.now : null,
+  });
   await announce(work, moved);
   return only(moved);
 }
 
-export function betweenProfiles(some: readonly string[], others: readonly string[]): SQL | undefined {
+type ProfileIds = readonly (string | Placeholder)[];
+
+export function betweenProfiles(some: ProfileIds, others: ProfileIds): SQL | undefined {
   const { profileA, profileB } = approaches;
   return or(
     and(inArray(profileA, [...some]), inArray(profileB, [...others])),
@@ -101,26 +123,52 @@ export function involving(profileIds: readonly string[]): SQL | undefined {
   return or(inArray(approaches.profileA, [...profileIds]), inArray(approaches.profileB, [...profileIds]));
 }
 
-async function expireOverdue(work: Work, which?: SQL): Promise<void> {
-  await work.db
-    .update(approaches)
-    .set({ state: 'expired', settledAt: sql`${approaches.expiresAt}` })
-    .where(and(eq(approaches.state, 'pending'), lte(approaches.expiresAt, work.now), which));
+function expiring(now: Date | Placeholder, which?: SQL): SQL {
+  return sql`
+    update approaches set state = 'expired', settled_at = expires_at
+    where ${and(IS_UNSETTLED, sql`expires_at <= ${now}`, which)}`;
 }
 
+const expireBetween = statement<Opening & { now: Date }, never>(
+  'expire_between',
+  ({ profileA, profileB, now }) => expiring(now, betweenProfiles([profileA], [profileB])),
+);
+
+const insertApproach = prepared<Opening & Pick<Approach, 'answerA' | 'createdAt' | 'expiresAt'>, Approach>(
+  'open_approach',
+  (
+    db,
+    {
+      kind,
+      profileA,
+      profileB,
+      carrierId,
+      vouched,
+      note,
+      hiddenFromA,
+      hiddenFromB,
+      answerA,
+      createdAt,
+      expiresAt,
+    },
+  ) =>
+    db
+      .insert(approaches)
+      .values({
+        ...{ kind, profileA, profileB, carrierId, vouched, note, hiddenFromA, hiddenFromB },
+        ...{ state: 'pending', answerA, answerB: 'pending', createdAt, expiresAt },
+      })
+      .returning(),
+);
+
 export async function openApproach(work: Work, opening: Opening): Promise<Approach> {
-  await expireOverdue(work, betweenProfiles([opening.profileA], [opening.profileB]));
-  const opened = await work.db
-    .insert(approaches)
-    .values({
-      ...opening,
-      state: 'pending',
-      answerA: opening.kind === 'interest' ? 'accepted' : 'pending',
-      answerB: 'pending',
-      createdAt: work.now,
-      expiresAt: daysAfter(work.now, LIMITS.approachDays),
-    })
-    .returning();
+  await expireBetween(work.db, { ...opening, now: work.now });
+  const opened = await insertApproach(work.db, {
+    ...opening,
+    answerA: opening.kind === 'interest' ? 'accepted' : 'pending',
+    createdAt: work.now,
+    expiresAt: daysAfter(work.now, LIMITS.approachDays),
+  });
   await announce(work, opened);
   return only(opened);
 }
@@ -235,7 +283,7 @@ export async function handOverApproaches(work: Work, profileId: string): Promise
 }
 
 export async function sweepApproaches(work: Work): Promise<void> {
-  await expireOverdue(work);
+  await work.db.execute(expiring(work.now));
   await closeRequests(work, lte(brokerRequests.expiresAt, work.now));
   await work.db.delete(declines).where(lte(declines.restUntil, work.now));
 }

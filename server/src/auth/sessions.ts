@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, daysAfter, LIMITS, type TokenScope } from '@matchmaking/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Member, MemberWork } from '../members/member';
@@ -20,7 +20,7 @@ type Grant = { scope: 'member' | 'recheck'; memberId: string } | { scope: 'signu
 const GATE_TOKEN_DAYS = 1 / 24;
 
 function hashOf(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** A member's token lasts while it is used, and dies with the idleness that makes sign-in ask for a birth date. */

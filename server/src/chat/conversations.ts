@@ -16,6 +16,8 @@ import { conversations, messages } from './tables';
 
 const LATEST_FIRST = [desc(conversations.lastActivityAt), desc(conversations.id)];
 
+const placeInList = z.tuple([z.iso.datetime(), z.guid()]);
+
 interface Choice {
   memberId: string;
   /** Each of these narrows the list when it is not null. */
@@ -110,7 +112,7 @@ export async function listConversations(
   query: PageQuery,
   profileId: string | null = null,
 ): Promise<Page<Conversation>> {
-  const [beforeAt, beforeId] = readCursor(work, query, z.tuple([z.iso.datetime(), z.guid()])) ?? [null, null];
+  const [beforeAt, beforeId] = readCursor(work, query, placeInList) ?? [null, null];
   const found = await findConversations(work, { profileId, beforeAt, beforeId, count: query.limit + 1 });
   return pageFrom(work, query, found, ({ lastActivityAt, id }) => [lastActivityAt, id]);
 }

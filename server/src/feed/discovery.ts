@@ -4,8 +4,10 @@ import type { Acting } from '../access/acting';
 import { examineSlots, type Sighting } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import type { Proposal, Wish } from '../network/graph';
+import { FACETS } from '../network/wish';
 import { mapPage, pageFrom, readCursor } from '../platform/paging';
 import { invalid } from '../platform/refusal';
+import { whileQuerying } from '../platform/work';
 import { slotsHiddenFrom } from './marks';
 
 const rank = z.object({ degree, score: z.int(), slot: z.int() });
@@ -19,6 +21,12 @@ export function wishOf(work: MemberWork, acting: Acting, query: FeedQuery): Wish
     throw invalid('ageMin', `The lowest age (${ageMin}) is above the highest (${ageMax}).`);
   }
   return { ...query, seeking: acting.seeking, today: work.today };
+}
+
+/** Call it before asking the policy who acts, so that the index works while the database does. */
+export function expectDiscovery({ services, member }: MemberWork, query: FeedQuery): void {
+  const goesFar = query.degree === undefined ? FACETS.some((facet) => query[facet]) : query.degree === 3;
+  if (member.hasSynced) services.network.expect(member.node, goesFar ? 3 : 2);
 }
 
 export interface Discovered extends Sighting {
@@ -41,7 +49,7 @@ export async function discover(
   { acting, wish, query, alsoSeenBy, belongs }: Discovery,
 ): Promise<Page<Discovered>> {
   let after = readCursor(work, query, rank);
-  const graph = await work.network();
+  const graph = await work.network(acting.networkVersion);
 
   const found = new Map<number, { proposal: Proposal; profile: Discovered }>();
   let waiting: Proposal[] = [];
@@ -62,11 +70,12 @@ export async function discover(
     const proposals = waiting.splice(0, portion);
     const degrees = new Map(proposals.map((proposal) => [proposal.holderNode, proposal.degree]));
     const slots = proposals.map(({ slot }) => slot);
-    // Counted now, while the index still holds this member's rings.
-    const connectorCounts = proposals.map(
-      ({ holderNode }) => graph.connectorsBetween(work.member.node, holderNode).length,
-    );
-    const profiles = await examineSlots(work, slots, acting, (node) => degrees.get(node) ?? null);
+    const [profiles, connectorCounts] = await Promise.all([
+      examineSlots(work, slots, acting, (node) => degrees.get(node) ?? null),
+      whileQuerying(() =>
+        proposals.map(({ holderNode }) => graph.connectorsBetween(work.member.node, holderNode).length),
+      ),
+    ]);
     for (const [place, proposal] of proposals.entries()) {
       const profile = profiles.get(proposal.slot);
       if (!profile || !belongs(profile)) continue;

@@ -3,7 +3,7 @@ import { actFor } from '../access/acting';
 import { cardOf, standingOf } from '../access/cards';
 import { belongsInFeed } from '../access/sight';
 import type { MemberWork } from '../members/member';
-import { discover, wishOf } from './discovery';
+import { discover, expectDiscovery, wishOf } from './discovery';
 
 export async function feedPage(
   work: MemberWork,
@@ -11,8 +11,8 @@ export async function feedPage(
   query: FeedQuery,
 ): Promise<Page<FeedCard>> {
   const { member } = work;
-  // The index catches up while the policy is asked.
-  const [acting] = await Promise.all([actFor(work, profileId, 'browse'), work.network()]);
+  expectDiscovery(work, query);
+  const acting = await actFor(work, profileId, 'browse');
   const wish = wishOf(work, acting, query);
   if (!member.hasSynced) return { items: [], nextCursor: null };
 

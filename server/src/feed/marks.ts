@@ -1,13 +1,12 @@
 import type { MarkKind, Page, PageQuery, ProfileCard } from '@matchmaking/contract';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { actFor } from '../access/acting';
 import { cardOf } from '../access/cards';
 import { lockProfiles } from '../access/locks';
 import { examine, see } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import { statement } from '../platform/database/statement';
-import { mapPage, pageFrom, readCursor } from '../platform/paging';
+import { mapPage, pageFrom, readCursor, wholeNumber } from '../platform/paging';
 import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { marks } from './tables';
@@ -47,7 +46,7 @@ export async function markedProfiles(
 ): Promise<Page<ProfileCard>> {
   const acting = await actFor(work, id, 'edit');
   const seen: { seq: number; card: ProfileCard }[] = [];
-  let before = readCursor(work, query, z.number());
+  let before = readCursor(work, query, wholeNumber);
   while (seen.length <= query.limit) {
     const rows = await work.db
       .select({ targetId: marks.targetId, seq: marks.seq })

@@ -1,6 +1,5 @@
 import type { Page, Suggestion, SuggestionQuery } from '@matchmaking/contract';
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { actFor, type Acting } from '../access/acting';
 import { cardOf } from '../access/cards';
 import { introductionRefusal } from '../access/contact';
@@ -8,7 +7,7 @@ import { examine, type Sighting } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import { fitsFilters } from '../network/wish';
 import { statement } from '../platform/database/statement';
-import { mapPage, pageFrom, readCursor } from '../platform/paging';
+import { mapPage, pageFrom, readCursor, wholeNumber } from '../platform/paging';
 import { discover, wishOf } from './discovery';
 
 /** Two profiles under one holder stay in, so that the composer can offer the way out. */
@@ -38,7 +37,7 @@ async function amongClients(
   query: SuggestionQuery,
 ): Promise<Page<Sighting>> {
   const wish = wishOf(work, client, query);
-  const beforeSlot = readCursor(work, query, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const beforeSlot = readCursor(work, query, wholeNumber) ?? Number.MAX_SAFE_INTEGER;
   const rows = await otherClients(work.db, { brokerId: work.member.id, beforeSlot, seeking: client.seeking });
   const waiting = rows.filter((row) => fitsFilters(wish, row)).map(({ id }) => id);
 

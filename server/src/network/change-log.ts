@@ -5,6 +5,9 @@ import type { Work } from '../platform/work';
 
 const KEPT_DAYS = 1;
 
+/** The number of the latest committed change. */
+export const NETWORK_VERSION = sql`(select coalesce(max(version), 0)::float8 from network_changes)`;
+
 const append = statement<{ memberIds: readonly string[]; now: Date }, never>(
   'record_network_change',
   ({ memberIds, now }) => sql`

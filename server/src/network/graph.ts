@@ -30,7 +30,7 @@ export interface ProposalQuery {
   count: number;
 }
 
-/** How many members stand at exactly each degree. */
+/** How many members stand at exactly each degree. For a hub in a large network, `third` is an estimate. */
 export interface Reach {
   first: number;
   second: number;
@@ -50,6 +50,11 @@ export interface Graph {
 }
 
 export interface NetworkIndex {
-  /** Catches up with every committed change, through the caller's handle. Rejects if it cannot. */
-  current(db: Db): Promise<Graph>;
+  /**
+   * Catches up with every committed change, through the caller's handle. Rejects if it cannot.
+   * A caller who has just read `NETWORK_VERSION` passes it, which usually spares a query.
+   */
+  current(db: Db, versionSeen?: number): Promise<Graph>;
+  /** A search to this depth is coming: starts on it while the caller waits for the database. */
+  expect(viewer: number, depth: 2 | 3): void;
 }

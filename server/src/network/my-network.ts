@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberWork } from '../members/member';
 import { mapPage, pageFrom, readCursor } from '../platform/paging';
+import { whileQuerying } from '../platform/work';
 import { keepShown, linkedContacts, shownContacts, type ShownContact } from './shown-contacts';
 import { addressBooks } from './tables';
 
@@ -26,12 +27,9 @@ export async function networkSummary(work: MemberWork): Promise<RouteReply<typeo
     .select({ size: sql<number>`cardinality(${addressBooks.numberKeys})` })
     .from(addressBooks)
     .where(eq(addressBooks.node, node));
-  const shown = await shownContacts(work);
-  return {
-    contactCount: book?.size ?? 0,
-    memberCount: shown.length,
-    reach: (await work.network()).reachOf(node),
-  };
+  const graph = await work.network();
+  const [shown, reach] = await Promise.all([shownContacts(work), whileQuerying(() => graph.reachOf(node))]);
+  return { contactCount: book?.size ?? 0, memberCount: shown.length, reach };
 }
 
 const placeByName = z.object({ name: z.string(), node: z.int() });

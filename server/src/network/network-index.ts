@@ -91,5 +91,17 @@ export async function loadNetworkIndex(database: Database): Promise<NetworkIndex
 
   // A caller in a transaction must not wait for others: they may be waiting for its connection.
   const together = inBatches(() => current(database.db));
-  return { current: (db) => (db === database.db ? together() : current(db)) };
+  return {
+    async current(db, versionSeen) {
+      if (versionSeen === copy.version) return copy.graph;
+      return db === database.db ? together() : current(db);
+    },
+    expect(viewer, depth) {
+      // A busy server has other requests to work on, and the embedded database leaves no wait to fill.
+      const { pool } = database;
+      if (!pool || pool.totalCount - pool.idleCount > 1) return;
+      // By then the caller's query has left. A change that the copy has yet to hear of only wastes the work.
+      setImmediate(() => copy.graph.prepare(viewer, depth));
+    },
+  };
 }

@@ -2,7 +2,7 @@ import type { NetworkMember } from '@matchmaking/contract';
 import { sql } from 'drizzle-orm';
 import { examine } from '../access/sight';
 import type { MemberWork } from '../members/member';
-import { statement } from '../platform/database/statement';
+import { anyOf, statement } from '../platform/database/statement';
 
 export interface ShownContact extends NetworkMember {
   numberKey: string;
@@ -17,8 +17,7 @@ export interface ContactChoice {
 }
 
 export interface SavedMember extends ShownContact {
-  /** Null for a member who allows being a connector, and so is shown whatever they hold. */
-  profileIds: string[] | null;
+  isConnector: boolean;
 }
 
 const savedBy = statement<
@@ -28,13 +27,17 @@ const savedBy = statement<
   'saved_members_of',
   ({ node, brokersOnly, numberKey, userId }) => sql`
     select m.id as "userId", m.name, m.broker_mode as "isBroker", m.number_key as "numberKey", m.node,
-      case when m.show_as_connector is not true then (
-        select coalesce(json_agg(p.id), '[]') from profiles p where p.holder_id = m.id and p.state <> 'removed'
-      ) end as "profileIds"
+      m.show_as_connector is true as "isConnector"
     from members m
     where m.node = any((select saved_nodes from saved_members where node = ${node})::int[])
       and (m.broker_mode or not ${brokersOnly})
       and m.number_key = coalesce(${numberKey}, m.number_key) and m.id = coalesce(${userId}, m.id)`,
+);
+
+const heldBy = statement<{ memberIds: string[] }, { id: string }>(
+  'profiles_held_by',
+  ({ memberIds }) =>
+    sql`select id from profiles where holder_id = ${anyOf(memberIds)} and state <> 'removed'`,
 );
 
 /** The members whom the viewer saved and is linked to. Name none of them before `keepShown`. */
@@ -48,12 +51,17 @@ export async function linkedContacts(work: MemberWork, choice: ContactChoice = {
 
 /** Those who allow being a connector, or hold a profile that the viewer may see. */
 export async function keepShown(work: MemberWork, contacts: SavedMember[]): Promise<ShownContact[]> {
+  const memberIds = contacts.filter(({ isConnector }) => !isConnector).map(({ userId }) => userId);
+  const held = memberIds.length > 0 ? await heldBy(work.db, { memberIds }) : [];
   const sightings = await examine(
     work,
-    contacts.flatMap(({ profileIds }) => profileIds ?? []),
+    held.map(({ id }) => id),
+  );
+  const seen = new Set(
+    [...sightings.values()].filter(({ sight }) => sight === 'full').map(({ holderId }) => holderId),
   );
   return contacts
-    .filter(({ profileIds }) => profileIds?.some((id) => sightings.get(id)?.sight === 'full') ?? true)
+    .filter(({ isConnector, userId }) => isConnector || seen.has(userId))
     .map(({ userId, name, isBroker, numberKey, node }) => ({ userId, name, isBroker, numberKey, node }));
 }
 

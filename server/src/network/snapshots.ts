@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
 import { only, statement } from '../platform/database/statement';
+import { NETWORK_VERSION } from './change-log';
 import type { Listing } from './memory/listings';
 import type { MemberState } from './memory/memory-graph';
 import { ACTIVE, CONNECTOR, ONLY_SAVED } from './memory/ties';
@@ -70,11 +71,9 @@ function snapshotOf(row: SnapshotRow): Snapshot {
   return { members, listings: row.listings ?? [] };
 }
 
-const VERSION = sql`(select coalesce(max(version), 0)::float8 from network_changes)`;
-
 const latestVersion = statement<object, { version: number }>(
   'network_version',
-  () => sql`select ${VERSION} as version`,
+  () => sql`select ${NETWORK_VERSION} as version`,
 );
 
 export async function readVersion(db: Db): Promise<number> {
@@ -90,7 +89,7 @@ interface Extent {
 const extent = statement<object, Extent>(
   'network_extent',
   () => sql`
-    select ${VERSION} as version, (select coalesce(max(node), 0) from members) as "lastNode",
+    select ${NETWORK_VERSION} as version, (select coalesce(max(node), 0) from members) as "lastNode",
       (select coalesce(max(slot), 0) from profiles) as "lastSlot"`,
 );
 
@@ -117,7 +116,7 @@ const changedSince = statement<{ since: number }, SnapshotRow & { version: numbe
     ), changed as materialized (
       select array(select distinct unnest(nodes) from logged) as nodes
     )
-    select ${VERSION} as version, (select count(*)::int from logged) as logged,
+    select ${NETWORK_VERSION} as version, (select count(*)::int from logged) as logged,
       ${snapshotColumns((node) => sql`${node} = any((select nodes from changed)::int[])`)}`,
 );
 

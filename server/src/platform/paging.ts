@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { invalid } from './refusal';
 import type { Work } from './work';
 
+export const wholeNumber = z.int().nonnegative();
+
 /** Cursors are sealed: positions and scores would tell a client about rows that it may not see. */
 function writeCursor(work: Work, position: unknown): string {
   return work.services.secrets.seal(JSON.stringify({ position }));
@@ -16,7 +18,7 @@ export function readCursor<Position>(
 ): Position | undefined {
   if (!cursor) return undefined;
   try {
-    return z.object({ position: shape }).parse(JSON.parse(work.services.secrets.open(cursor))).position;
+    return shape.parse((JSON.parse(work.services.secrets.open(cursor)) as { position: unknown }).position);
   } catch {
     throw invalid('cursor', 'This list has moved on. Refresh it to start again.');
   }
@@ -49,7 +51,7 @@ export async function newestBefore<Row extends { seq: number }>(
   query: PageQuery,
   fetch: (window: { before: number; count: number }) => Promise<Row[]>,
 ): Promise<Page<Row>> {
-  const before = readCursor(work, query, z.number()) ?? Number.MAX_SAFE_INTEGER;
+  const before = readCursor(work, query, wholeNumber) ?? Number.MAX_SAFE_INTEGER;
   return pageFrom(work, query, await fetch({ before, count: query.limit + 1 }), (row) => row.seq);
 }
 
@@ -59,7 +61,7 @@ export async function byOffset<Row>(
   query: PageQuery,
   fetch: (offset: number, count: number) => Promise<Row[]>,
 ): Promise<Page<Row>> {
-  const offset = readCursor(work, query, z.int().nonnegative()) ?? 0;
+  const offset = readCursor(work, query, wholeNumber) ?? 0;
   return pageFrom(work, query, await fetch(offset, query.limit + 1), () => offset + query.limit);
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { dateInIndia } from '@matchmaking/contract';
 import { recordNetworkChange } from '../network/change-log';
 import type { Graph } from '../network/graph';
@@ -14,8 +15,9 @@ export interface Work {
   /**
    * The network, caught up with every commit. It never reflects this transaction's own changes, and
    * does not catch up once `touch` was called, so that uncommitted rows cannot enter the index.
+   * `versionSeen` is `NETWORK_VERSION`, if this work's last query gave it.
    */
-  network(): Promise<Graph>;
+  network(versionSeen?: number): Promise<Graph>;
   /** Marks members whose links, settings or held profiles this transaction changes. */
   touch(...memberIds: string[]): void;
   /** Runs once the transaction has committed. Its failure is logged, and fails nothing. */
@@ -33,13 +35,19 @@ function beginWork(services: Services, db: Db, touched: Set<string>, effects: ((
     db,
     now,
     today: dateInIndia(now),
-    network: () => {
+    network: (versionSeen) => {
       if (!graph && touched.size > 0) throw new Error('Read the network before changing it');
-      return (graph ??= services.network.current(db));
+      return (graph ??= services.network.current(db, versionSeen));
     },
     touch: (...memberIds) => memberIds.forEach((id) => touched.add(id)),
     afterCommit: (effect) => effects.push(effect),
   };
+}
+
+/** Runs `compute` once the queries just asked for have left, so that the database works meanwhile. */
+export async function whileQuerying<Result>(compute: () => Result): Promise<Result> {
+  await setImmediate();
+  return compute();
 }
 
 /** Work that changes nothing, outside any transaction. */

@@ -1,9 +1,8 @@
 import type { Person, ProfileAction, ProfileDetail } from '@matchmaking/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { actFor, seesWholeInbox, type Acting } from '../access/acting';
 import { shownFieldsOf, standingOf } from '../access/cards';
 import { interestRefusal, introductionRefusal, requestRefusal, seesPending } from '../access/contact';
-import { blockBetween } from '../access/predicates';
 import { see, type Sighting } from '../access/sight';
 import { movesOn } from '../approaches/moves';
 import { approaches } from '../approaches/tables';
@@ -11,24 +10,12 @@ import { conversations } from '../chat/tables';
 import { connectionTo } from '../members/connection';
 import type { MemberWork } from '../members/member';
 import { members } from '../members/tables';
-import { statement } from '../platform/database/statement';
+import { particularsOf } from './particulars';
 
 type Dealings = Pick<ProfileDetail, 'standing' | 'actions' | 'obstacle' | 'introducedBy'>;
 
 const NO_DEALINGS: Dealings = { standing: null, actions: [], obstacle: null, introducedBy: null };
 const named = { userId: members.id, name: members.name };
-
-const representativesOf = statement<
-  { profileId: string; viewerKey: string },
-  ProfileDetail['representatives'][number]
->(
-  'representatives_of_profile',
-  ({ profileId, viewerKey }) => sql`
-    select m.id as "userId", m.name, r.role from representations r join members m on m.id = r.delegate_id
-    where r.profile_id = ${profileId} and r.state = 'active' and m.status = 'active'
-      and not ${blockBetween(sql`array[${viewerKey}::uuid]`, sql`array[m.number_key]`)}
-    order by r.seq`,
-);
 
 async function underWay(
   work: MemberWork,
@@ -71,13 +58,14 @@ async function dealingsOf(work: MemberWork, acting: Acting, other: Sighting): Pr
 export async function readProfile(work: MemberWork, id: string, actingId?: string): Promise<ProfileDetail> {
   const acting = actingId && actingId !== id ? await actFor(work, actingId, 'browse') : undefined;
   const profile = await see(work, id, acting);
-  const { relation, holderId, holderName } = profile;
+  const particulars = await particularsOf(work, profile);
+  const { relation, holderId } = profile;
   return {
-    ...shownFieldsOf(work, profile),
+    ...shownFieldsOf(work, profile, particulars),
     ...(await connectionTo(work, profile.holderNode, profile.degree)),
     ...(acting ? await dealingsOf(work, acting, profile) : NO_DEALINGS),
     isMine: profile.isMine,
-    managedBy: relation === 'self' ? null : { userId: holderId, name: holderName, relation },
-    representatives: await representativesOf(work.db, { profileId: id, viewerKey: work.member.numberKey }),
+    managedBy: relation === 'self' ? null : { userId: holderId, name: particulars.holderName, relation },
+    representatives: particulars.representatives,
   };
 }

@@ -17,6 +17,7 @@ import { only } from '../platform/database/statement';
 import { forbidden, invalid, refused } from '../platform/refusal';
 import { grantRepresentation } from '../representation/granting';
 import { payReferral } from '../rewards/referrals';
+import { particularsOf } from './particulars';
 import { retireProfiles } from './removal';
 import { subjectOf, vetOtherSubject } from './subject';
 import { profiles } from './tables';
@@ -92,7 +93,7 @@ function checkIdentity(work: MemberWork, profile: Acting, { relation, birthDate 
   requireAdult(work, birthDate ?? profile.birthDate);
 }
 
-function checkState(profile: Acting, changes: ProfileChanges): void {
+async function checkState(work: MemberWork, profile: Acting, changes: ProfileChanges): Promise<void> {
   if (changes.state && profile.state === 'matched' && profile.role !== 'holder') {
     throw forbidden('not_allowed', 'Only the person who holds a matched profile can publish it again.');
   }
@@ -100,14 +101,14 @@ function checkState(profile: Acting, changes: ProfileChanges): void {
   if (profile.onHold) {
     throw forbidden('on_hold', "This profile is on hold while a moderator checks its subject's age.");
   }
-  requirePublishable({ ...profile, ...changes });
+  requirePublishable({ ...profile, ...(await particularsOf(work, profile)), ...changes });
 }
 
 export async function updateProfile(work: MemberWork, id: string, changes: ProfileChanges): Promise<Saved> {
   await lockProfiles(work, [id]);
   const profile = await actFor(work, id, 'edit');
   checkIdentity(work, profile, changes);
-  checkState(profile, changes);
+  await checkState(work, profile, changes);
 
   const state = changes.state ?? profile.state;
   const isFirstPublishing = state === 'published' && !profile.everPublished;

@@ -6,6 +6,7 @@ import type { MemberWork } from '../members/member';
 import { statement } from '../platform/database/statement';
 import { byOffset } from '../platform/paging';
 import { consentsOf } from './consent';
+import { particularsOf } from './particulars';
 
 function summaryOf(profile: Acting, consent: Consent): MyProfile {
   const { id, displayName, relation, state, role, actsAsBroker, powers } = profile;
@@ -18,7 +19,7 @@ function summaryOf(profile: Acting, consent: Consent): MyProfile {
     actsAsBroker,
     powers,
     consent,
-    photoId: profile.photoIds[0] ?? null,
+    photoId: profile.photoId,
   };
 }
 
@@ -68,7 +69,7 @@ export async function readManagedProfile(work: MemberWork, id: string): Promise<
   const { seeking, visibleDegree, contactableDegree, everPublished } = profile;
   return {
     ...summaryOf(profile, (await consentsOf(work, [profile]))(id)),
-    ...shownFieldsOf(work, profile),
+    ...shownFieldsOf(work, profile, await particularsOf(work, profile)),
     birthDate: profile.role === 'holder' ? profile.birthDate : null,
     seeking,
     visibleDegree,

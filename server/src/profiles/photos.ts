@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@matchmaking/contract';
 import { arrayContains, eq } from 'drizzle-orm';
-import { actFor, type Acting } from '../access/acting';
+import { actFor } from '../access/acting';
 import { lockProfiles } from '../access/locks';
 import { see } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import { announceProfiles } from '../members/notify';
 import { invalid, notFound, refused } from '../platform/refusal';
 import type { PhotoStore } from '../platform/services';
+import { particularsOf } from './particulars';
 import { discardPhotos, encodePhoto, storePhoto } from './photo-files';
 import { profiles } from './tables';
 
@@ -18,10 +19,10 @@ interface PhotoList {
 async function changePhotos(
   work: MemberWork,
   profileId: string,
-  change: (profile: Acting) => string[],
+  change: (present: PhotoList) => string[],
 ): Promise<PhotoList> {
   await lockProfiles(work, [profileId]);
-  const photoIds = change(await actFor(work, profileId, 'edit'));
+  const photoIds = change(await particularsOf(work, await actFor(work, profileId, 'edit')));
   await work.db.update(profiles).set({ photoIds, updatedAt: work.now }).where(eq(profiles.id, profileId));
   await announceProfiles(work, [profileId]);
   return { photoIds };

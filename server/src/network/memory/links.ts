@@ -6,6 +6,10 @@ const HEADER = 2;
 const SPARE_TIES = 4;
 const TOLERATED_WASTE = 1 / 6;
 const FULL_WEIGHT = 256;
+/** By number of links, up to where it reaches 1. */
+const WEIGHTS = Uint16Array.from({ length: FULL_WEIGHT ** 2 + 1 }, (_, links) =>
+  Math.ceil(FULL_WEIGHT / Math.sqrt(links)),
+);
 
 /**
  * Every member's ties, as rows in one array. A row holds its links first, then the ties that a block,
@@ -40,8 +44,12 @@ export class Links {
 
   /** What a path through this member counts for. Whole numbers add up alike in any order, on any server. */
   weight(node: number, linkCount = this.linkCount[node]!): number {
-    const isShown = (this.settings[node]! & CONNECTOR) / CONNECTOR;
-    return isShown * Math.ceil(FULL_WEIGHT / Math.sqrt(linkCount));
+    return WEIGHTS[Math.min(linkCount, WEIGHTS.length - 1)]! * this.shownBit(node);
+  }
+
+  /** 1 for a member who allows being shown as a connector, or else 0. */
+  shownBit(node: number): number {
+    return (0 - (this.settings[node]! & CONNECTOR)) >>> 31;
   }
 
   /** A member's links, as ties. */

@@ -3,6 +3,19 @@ import type { Wish } from '../graph';
 import { birthRangeOf, dayNumber, FACETS, facetKey, type Facet } from '../wish';
 import { grown } from './grow';
 import { clearBit, setBit, wordsFor } from './node-set';
+import {
+  BIRTH_DAY,
+  BIRTH_YEAR,
+  FIRST_FACET,
+  GENDER,
+  HOLDER,
+  NEXT_OF_HOLDER,
+  Sieve,
+  slotsIn,
+  VISIBLE_DEGREE,
+  WIDTH,
+} from './sieve';
+import { SlotList } from './slot-list';
 
 /** A profile that feeds may show. Its facets' texts follow in the order of `FACETS`. */
 export type Listing = [
@@ -14,26 +27,8 @@ export type Listing = [
   ...facets: string[],
 ];
 
-// A profile's fields lie side by side, so that testing one costs a single trip to memory.
-const HOLDER = 0;
-const NEXT_OF_HOLDER = 1;
-const GENDER = 2;
-const VISIBLE_DEGREE = 3;
-const BIRTH_DAY = 4;
-const BIRTH_YEAR = 5;
-const FIRST_FACET = 6;
-const WIDTH = FIRST_FACET + FACETS.length;
 /** In place of a gender's number. */
 const ANYONE = -1;
-
-/** A wish, made ready to test many profiles. */
-export interface Sieve {
-  passes(slot: number, degree: number): boolean;
-  /** The set of members who hold a profile of the gender sought that is visible at the 3rd degree. */
-  holders: Int32Array;
-  /** Every slot that passes at the 1st degree, if they can be found by testing no more than `effort` profiles. */
-  few(effort: number): number[] | undefined;
-}
 
 /** What feeds filter by, for every profile that they may show. */
 export class Listings {
@@ -42,7 +37,7 @@ export class Listings {
   /** `Sieve.holders`, for each gender and then for anyone. */
   #holders: Int32Array[] = seeking.options.map(() => new Int32Array(0));
   /** By term id, the slots that have that term. Id 0 stands for none. */
-  readonly #slotsWith: number[][] = [[]];
+  readonly #slotsWith = [new SlotList()];
   readonly #termIds = new Map<string, number>();
   /** Spares folding each of a million spellings again. */
   readonly #idsBySpelling = FACETS.map(() => new Map<string, number>());
@@ -100,15 +95,14 @@ export class Listings {
 
   sieve(wish: Wish, nodeCount: number): Sieve {
     this.#admit(nodeCount);
-    const fields = this.#fields;
     const sought = wish.seeking === 'anyone' ? ANYONE : gender.options.indexOf(wish.seeking);
     const { earliest, latest } = birthRangeOf(wish);
     const terms = FACETS.flatMap((facet, place) => {
-      const key = facetKey(facet, wish[facet] ?? '');
-      return key ? [{ field: FIRST_FACET + place, id: this.#termIds.get(`${facet}:${key}`) ?? 0 }] : [];
+      const key = wish[facet] && facetKey(facet, wish[facet]);
+      return key ? [{ field: FIRST_FACET + place, value: this.#termIds.get(`${facet}:${key}`) ?? 0 }] : [];
     });
 
-    const choices = terms.map(({ id }) => [id]);
+    const choices = terms.map(({ value }) => [value]);
     if (wish.ageMin !== undefined || wish.ageMax !== undefined) {
       const years = [...this.#idsByYear].filter(
         ([year]) => year >= yearOf(earliest) && year <= yearOf(latest),
@@ -116,27 +110,11 @@ export class Listings {
       choices.push(years.map(([, id]) => id));
     }
     const [shortlists] = choices
-      .map((ids) => ids.map((id) => this.#slotsWith[id] ?? []))
+      .map((ids) => ids.map((id) => this.#slotsWith[id]!.slots))
       .sort((a, b) => slotsIn(a) - slotsIn(b));
 
-    const passes = (slot: number, degree: number): boolean => {
-      const at = slot * WIDTH;
-      if (fields[at + VISIBLE_DEGREE]! < degree) return false;
-      if (sought !== ANYONE && fields[at + GENDER] !== sought) return false;
-      const birthDay = fields[at + BIRTH_DAY]!;
-      if (birthDay < earliest || birthDay > latest) return false;
-      for (const { field, id } of terms) if (fields[at + field] !== id) return false;
-      return true;
-    };
-    let passing: number[] | undefined;
-    const few = (effort: number): number[] | undefined => {
-      if (!passing && shortlists && slotsIn(shortlists) <= effort) {
-        passing = [];
-        for (const list of shortlists) for (const slot of list) if (passes(slot, 1)) passing.push(slot);
-      }
-      return passing;
-    };
-    return { passes, few, holders: this.#holders.at(sought)! };
+    const equal = sought === ANYONE ? terms : [{ field: GENDER, value: sought }, ...terms];
+    return new Sieve(this.#fields, { equal, earliest, latest, shortlists }, this.#holders.at(sought)!);
   }
 
   /** An unlisted slot stays in the lists of its terms, where its visibility of 0 fails every sieve. */
@@ -170,9 +148,8 @@ export class Listings {
   #setTerm(slot: number, field: number, id: number): void {
     const oldId = this.#fields[slot * WIDTH + field]!;
     if (oldId === id) return;
-    const oldList = this.#slotsWith[oldId];
-    if (oldId !== 0) oldList?.splice(oldList.indexOf(slot), 1);
-    this.#slotsWith[id]?.push(slot);
+    if (oldId !== 0) this.#slotsWith[oldId]!.remove(slot);
+    this.#slotsWith[id]!.add(slot);
     this.#fields[slot * WIDTH + field] = id;
   }
 
@@ -186,15 +163,11 @@ export class Listings {
 
   #idIn<Key>(ids: Map<Key, number>, key: Key): number {
     let id = ids.get(key);
-    if (id === undefined) ids.set(key, (id = this.#slotsWith.push([]) - 1));
+    if (id === undefined) ids.set(key, (id = this.#slotsWith.push(new SlotList()) - 1));
     return id;
   }
 }
 
 function yearOf(day: number): number {
   return Math.floor(day / 10_000);
-}
-
-function slotsIn(lists: number[][]): number {
-  return lists.reduce((total, list) => total + list.length, 0);
 }

@@ -1,13 +1,20 @@
 import type { Degree } from '@matchmaking/contract';
 import type { Graph, Proposal, ProposalQuery, Reach } from '../graph';
 import type { Links } from './links';
-import type { Listing, Listings, Sieve } from './listings';
+import type { Listing, Listings } from './listings';
 import { bitOf } from './node-set';
 import { Podium } from './podium';
+import { reachWithin } from './reach';
 import { Rings } from './rings';
-import { RANKING_BUDGET, ThirdRing } from './third-ring';
+import { Shares } from './shares';
+import type { Sieve } from './sieve';
+import { ThirdRing } from './third-ring';
 
 const DEGREES = [1, 2, 3] as const;
+/** How many links may be followed to rank one viewer's third ring. Only hubs reach it. */
+const RANKING_BUDGET = 1_000_000;
+/** A request comes back to its viewer's rings after each query, and a delegate's to a second member's too. */
+export const VIEWERS_KEPT = 4;
 
 /** What the database says of one member. `blocked` holds blocks in either direction. */
 export interface MemberState {
@@ -21,17 +28,15 @@ export interface MemberState {
 export class MemoryGraph implements Graph {
   readonly #links: Links;
   readonly #listings: Listings;
-  readonly #rings: Rings;
-  /** For the holder whom a delegate acts for. */
-  readonly #otherRings: Rings;
+  /** The least recently used first. */
+  readonly #kept: Shares[];
   readonly #thirdRing: ThirdRing;
 
   constructor(links: Links, listings: Listings, rankingBudget = RANKING_BUDGET) {
     this.#links = links;
     this.#listings = listings;
-    this.#rings = new Rings(links);
-    this.#otherRings = new Rings(links);
-    this.#thirdRing = new ThirdRing(this.#rings, rankingBudget);
+    this.#kept = Array.from({ length: VIEWERS_KEPT }, () => new Shares(new Rings(links), rankingBudget));
+    this.#thirdRing = new ThirdRing(links);
   }
 
   /** `listings` are all the listed profiles that these members hold. */
@@ -41,38 +46,39 @@ export class MemoryGraph implements Graph {
       this.#listings.clearHolder(node);
     }
     for (const listing of listings) this.#listings.put(listing);
-    this.#rings.forget();
-    this.#otherRings.forget();
+    for (const { rings } of this.#kept) rings.forget();
+  }
+
+  /** Does the part of a search that no wish changes. */
+  prepare(viewer: number, depth: 2 | 3): void {
+    const shares = this.#around(viewer);
+    if (depth === 3) shares.listScoring();
+    else shares.rings.widen();
   }
 
   degreesFrom(viewer: number, targets: readonly number[]): (Degree | null)[] {
-    const rings = this.#rings.around(viewer);
+    const { rings } = this.#around(viewer);
     return targets.map((target) => rings.degreeOf(target));
   }
 
   connectorsBetween(viewer: number, target: number): number[] {
-    return this.#rings.around(viewer).connectorsTo(target);
+    return this.#around(viewer).rings.connectorsTo(target);
   }
 
   linksOf(viewer: number): number[] {
-    const { nodeAt, firstStart, secondStart } = this.#rings.around(viewer);
+    const { nodeAt, firstStart, secondStart } = this.#around(viewer).rings;
     return Array.from(nodeAt.subarray(firstStart, secondStart));
   }
 
   reachOf(viewer: number): Reach {
-    const rings = this.#rings.around(viewer);
-    return {
-      first: rings.secondStart - rings.firstStart,
-      second: rings.widen() - rings.secondStart,
-      third: rings.countThird(),
-    };
+    return reachWithin(this.#around(viewer));
   }
 
   propose({ viewer, wish, alsoSeenBy, except, after, count }: ProposalQuery): Proposal[] {
     const listings = this.#listings;
     this.#links.admit(Math.max(viewer, alsoSeenBy ?? 0));
-    const rings = this.#rings.around(viewer);
-    const other = alsoSeenBy === undefined ? undefined : this.#otherRings.around(alsoSeenBy);
+    const shares = this.#around(viewer);
+    const other = alsoSeenBy === undefined ? undefined : this.#around(alsoSeenBy).rings;
     const sieve = listings.sieve(wish, this.#links.size);
     const wanted = (slot: number, degree: Degree): boolean =>
       sieve.passes(slot, degree) &&
@@ -84,23 +90,33 @@ export class MemoryGraph implements Graph {
       if (proposals.length >= count) break;
       if (degree < (after?.degree ?? 1) || degree !== (wish.degree ?? degree)) continue;
       const podium = new Podium(degree, count - proposals.length, after, listings, wanted);
-      if (degree === 3) this.#thirdRing.rank(podium, sieve);
-      else offerRing(rings, podium, sieve);
+      if (degree === 3) this.#thirdRing.rank(shares, podium, sieve);
+      else offerRing(shares.rings, podium, sieve);
       proposals.push(...podium.winners());
     }
     return proposals;
+  }
+
+  #around(viewer: number): Shares {
+    const kept = this.#kept;
+    const found = kept.findIndex(({ rings }) => rings.isAround(viewer));
+    const shares = kept.splice(Math.max(found, 0), 1)[0]!;
+    if (found < 0) shares.rings.drawAround(viewer);
+    kept.push(shares);
+    return shares;
   }
 }
 
 function offerRing(rings: Rings, podium: Podium, sieve: Sieve): void {
   const end = rings.widen();
-  const { near, placeOf, nodeAt, strength, firstStart, secondStart } = rings;
+  const { near, nodeAt, strength, firstStart, secondStart } = rings;
   const [from, to] = podium.degree === 1 ? [firstStart, secondStart] : [secondStart, end];
   const few = sieve.few(to - from);
   if (few) {
-    for (const slot of few) {
+    for (let at = 0; at < few.length; at++) {
+      const slot = few[at]!;
       const holder = podium.listings.holderOf(slot);
-      const place = bitOf(near, holder) ? placeOf[holder]! : 0;
+      const place = bitOf(near, holder) ? rings.placeOf(holder) : 0;
       if (place >= from && place < to) podium.offer(slot, strength[place]!);
     }
     return;

@@ -29,6 +29,11 @@ export class Podium {
     return this.#kept.length >= this.size;
   }
 
+  /** Whether nobody with this score, or a lower one, can get in any more. */
+  isClosedTo(score: number): boolean {
+    return this.isFull && (this.winners().at(-1)?.score ?? 0) > score;
+  }
+
   /** The highest slot that can still get in with a score of 0. */
   get lastUnscoredSlot(): number {
     return this.ceiling === 0 ? this.#ceilingSlot - 1 : this.listings.lastSlot;

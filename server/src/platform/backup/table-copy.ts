@@ -1,5 +1,6 @@
 import { createReadStream, createWriteStream, openAsBlob } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
 import type { Database } from '../database/database';
 
@@ -28,7 +29,9 @@ function onEmbedded<Result>(engine: NonNullable<Database['engine']>, use: Use<Re
 }
 
 async function onPostgres<Result>(pool: NonNullable<Database['pool']>, use: Use<Result>): Promise<Result> {
-  const client = await pool.connect();
+  // The pool's connections are in pipeline mode, which COPY cannot use. An error reaches the query that it cut off.
+  const client = new pg.Client({ ...pool.options, pipeline: false }).on('error', () => undefined);
+  await client.connect();
   try {
     await client.query('begin isolation level repeatable read');
     const result = await use({
@@ -42,7 +45,7 @@ async function onPostgres<Result>(pool: NonNullable<Database['pool']>, use: Use<
     return result;
   } finally {
     // Ending the connection rolls back whatever was not committed.
-    client.release(true);
+    await client.end();
   }
 }
 

@@ -1,4 +1,4 @@
-import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type Query, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
@@ -10,7 +10,34 @@ export type Statement<Params, Row> = (db: Db, params: Params) => Promise<Row[]>;
 export type Placeholders<Params> = { [Name in keyof Params]: Placeholder<string, Params[Name]> };
 
 function placeholders<Params>(): Placeholders<Params> {
-  return new Proxy({} as Placeholders<Params>, { get: (_, name: string) => sql.placeholder(name) });
+  const made: Record<string, Placeholder> = {};
+  return new Proxy({} as Placeholders<Params>, {
+    get: (_, name: string) => (made[name] ??= sql.placeholder(name)),
+  });
+}
+
+/** Drizzle numbers a placeholder anew wherever it stands, and would send its value that many times. */
+function withSharedParams({ sql: text, params }: Query): Query {
+  const distinct = [...new Set(params)];
+  const renumber = (_: string, number: string): string =>
+    `$${distinct.indexOf(params[Number(number) - 1]) + 1}`;
+  return { sql: text.replace(/\$(\d+)/g, renumber), params: distinct };
+}
+
+interface Executable<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+/** Makes a query ready once for the pool, and once for each connection that transactions run on. */
+function perConnection<Result>(
+  prepare: (db: Db) => Executable<Result>,
+): (db: Db, params: object) => Promise<Result> {
+  const ready = new WeakMap<object, Executable<Result>>();
+  return (db, params) => {
+    let query = ready.get(db._.session);
+    if (!query) ready.set(db._.session, (query = prepare(db)));
+    return query.execute(params as Record<string, unknown>);
+  };
 }
 
 /**
@@ -21,29 +48,19 @@ export function statement<Params extends object, Row>(
   name: string,
   build: (params: Placeholders<Params>) => SQL,
 ): Statement<Params, Row> {
-  const query = dialect.sqlToQuery(build(placeholders<Params>()));
-  return async (db, params) => {
-    const prepared = db._.session.prepareQuery(query, undefined, name, false);
-    const result = (await prepared.execute(params as Record<string, unknown>)) as { rows: Row[] };
-    return result.rows;
-  };
-}
-
-interface Executable<Row> {
-  execute(values: Record<string, unknown>): Promise<Row[]>;
+  const query = withSharedParams(dialect.sqlToQuery(build(placeholders<Params>())));
+  const run = perConnection(
+    (db) => db._.session.prepareQuery(query, undefined, name, false) as Executable<{ rows: Row[] }>,
+  );
+  return async (db, params) => (await run(db, params)).rows;
 }
 
 /** `statement` for Drizzle's query builder, which otherwise costs more than a simple query takes to run. */
 export function prepared<Params extends object, Row>(
   name: string,
-  build: (db: Db, params: Placeholders<Params>) => { prepare(name: string): Executable<Row> },
+  build: (db: Db, params: Placeholders<Params>) => { prepare(name: string): Executable<Row[]> },
 ): Statement<Params, Row> {
-  const byHandle = new WeakMap<Db, Executable<Row>>();
-  return (db, params) => {
-    const query = byHandle.get(db) ?? build(db, placeholders<Params>()).prepare(name);
-    byHandle.set(db, query);
-    return query.execute(params as Record<string, unknown>);
-  };
+  return perConnection((db) => build(db, placeholders<Params>()).prepare(name));
 }
 
 /** Hides the list's length from the planner, which would otherwise plan anew for each short one. */

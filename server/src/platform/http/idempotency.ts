@@ -1,17 +1,40 @@
-import { and, eq } from 'drizzle-orm';
-import { only } from '../database/statement';
+import { sql } from 'drizzle-orm';
+import { only, statement } from '../database/statement';
 import { refused } from '../refusal';
-import { idempotencyKeys } from '../tables';
 import type { Work } from '../work';
 
 const MAX_KEY_LENGTH = 200;
 
-export interface KeyedRequest {
+interface Key {
   memberId: string;
   key: string;
+}
+
+export interface KeyedRequest extends Key {
   /** Whatever makes this request differ from another. */
   content: unknown;
 }
+
+// A concurrent twin waits here until the first has committed.
+const claim = statement<Key & { requestHash: string; now: Date }, { key: string }>(
+  'claim_idempotency_key',
+  ({ memberId, key, requestHash, now }) => sql`
+    insert into idempotency_keys (member_id, key, request_hash, created_at)
+    values (${memberId}, ${key}, ${requestHash}, ${now}) on conflict do nothing returning key`,
+);
+
+const firstUse = statement<Key, { requestHash: string; sealedReply: string | null }>(
+  'first_use_of_key',
+  ({ memberId, key }) => sql`
+    select request_hash as "requestHash", sealed_reply as "sealedReply"
+    from idempotency_keys where member_id = ${memberId} and key = ${key}`,
+);
+
+const keepReply = statement<Key & { sealedReply: string }, never>(
+  'keep_reply_to_key',
+  ({ memberId, key, sealedReply }) => sql`
+    update idempotency_keys set sealed_reply = ${sealedReply} where member_id = ${memberId} and key = ${key}`,
+);
 
 /** Acts once per member and key; a repeat gets the first reply. A refusal rolls the key back with the rest. */
 export async function actOnce<Reply>(
@@ -24,17 +47,11 @@ export async function actOnce<Reply>(
   }
   const { secrets } = work.services;
   const requestHash = secrets.sign(JSON.stringify(content));
-  const thisKey = and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
+  const thisKey = { memberId, key };
 
-  // A concurrent twin waits here until the first has committed.
-  const [claimed] = await work.db
-    .insert(idempotencyKeys)
-    .values({ memberId, key, requestHash, createdAt: work.now })
-    .onConflictDoNothing()
-    .returning({ key: idempotencyKeys.key });
-
+  const [claimed] = await claim(work.db, { ...thisKey, requestHash, now: work.now });
   if (!claimed) {
-    const first = only(await work.db.select().from(idempotencyKeys).where(thisKey));
+    const first = only(await firstUse(work.db, thisKey));
     if (first.requestHash !== requestHash) {
       throw refused('key_reused', 'That idempotency key was already used for a different request.');
     }
@@ -42,11 +59,7 @@ export async function actOnce<Reply>(
   }
 
   const reply = await act();
-  if (reply !== undefined) {
-    await work.db
-      .update(idempotencyKeys)
-      .set({ sealedReply: secrets.seal(JSON.stringify(reply)) })
-      .where(thisKey);
-  }
+  if (reply !== undefined)
+    await keepReply(work.db, { ...thisKey, sealedReply: secrets.seal(JSON.stringify(reply)) });
   return reply;
 }

@@ -1,7 +1,7 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { HelmetOptions } from 'helmet';
 import type { Settings } from '../settings';
 
-export function securityHeaders({ publicUrl, sentryOrigin }: Settings): FastifyHelmetOptions {
+export function securityHeaders({ publicUrl, sentryOrigin }: Settings): HelmetOptions {
   const overTls = publicUrl.startsWith('https:');
   return {
     strictTransportSecurity: overTls && { includeSubDomains: false },
