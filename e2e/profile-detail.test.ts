@@ -36,6 +36,10 @@ test('the path names those who allow it, as the device saved them, and nobody el
   await visit.screenshot('profile-detail-end');
   await button(page, /^Farhan Ali.*Broker for this profile/).click();
   await button(page, 'Send interest').waitFor({ state: 'hidden' });
+
+  expect(page.url()).toBe(`${world.url}/`);
+  await page.goBack();
+  await button(page, 'Send interest').waitFor();
 });
 
 test("a managed profile's path leads to the family, and a man under 21 carries a notice", async () => {

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { colors } from '../constants/theme';
 import { approachesScreens } from './journeys/approaches';
 import { recheckScreens, signInScreens, signUpScreens, turnedAwayScreens } from './journeys/auth';
@@ -50,9 +51,22 @@ const theme: Theme = {
   colors: { ...DarkTheme.colors, background: colors.page, card: colors.page, primary: colors.peach },
 };
 
+// A browser's Back button goes back a screen. The address never changes, so its history names no profile or number.
+const browserHistory = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: (): string => '/',
+  getStateFromPath: (): undefined => undefined,
+};
+
 export function RootStack({ stage }: { stage: Stage }): ReactElement {
   return (
-    <NavigationContainer key={stage} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={stage}
+      theme={theme}
+      linking={browserHistory}
+      documentTitle={{ enabled: false }}
+    >
       <BottomSheetModalProvider>
         <Native.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
           {Object.entries(SCREENS[stage]).map(([name, screen]) => (
