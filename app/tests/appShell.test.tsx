@@ -6,7 +6,8 @@ import { App } from '../App';
 import { readCache } from '../src/services/api/readCache';
 import { serializeWithinBudget } from '../src/services/api/savedReads';
 import { signOut } from '../src/services/signOut';
-import { useSession } from '../src/store/session';
+import { confirm } from '../src/store/overlays';
+import { expireSession, useSession } from '../src/store/session';
 import { member, signInAs } from './support/renderApp';
 import { server } from './support/standInServer';
 import { standInSocket } from './support/standInSocket';
@@ -51,6 +52,17 @@ test('signing out leaves nothing that was read on the device', async () => {
   await act(async () => signOut());
   expect(screen.queryByRole('tab', { name: 'Feed' })).toBeNull();
   await waitFor(async () => expect(await savedReads()).not.toContain(member.name));
+});
+
+test('a question that is open when the session ends goes with it', async () => {
+  signInAs();
+  render(<App />);
+  await feedTab();
+  let answer;
+  act(() => void (answer = confirm({ title: 'Block Ravi?', confirmLabel: 'Block' })));
+  await act(async () => expireSession());
+  expect(screen.queryByText('Block Ravi?')).toBeNull();
+  expect(await answer).toBe(false);
 });
 
 test.each(['join', 'not a host:x'])('an invite link to %s leaves its code for sign-up', async (place) => {

@@ -10,6 +10,7 @@ import { probeServer, startLiveUpdates } from '../services/liveUpdates';
 import { startAlerts } from '../services/push/alerts';
 import { localPushGateway } from '../services/push/gateway';
 import { storesRestored } from '../store/deviceStore';
+import { dismissDialog } from '../store/overlays';
 import { useSession } from '../store/session';
 
 const OFFLINE_PROBE_MS = 4000;
@@ -37,6 +38,8 @@ export function useAppServices(): void {
   useEffect(() => wipeReadsWithSession(), []);
   useEffect(() => (memberToken ? startLiveUpdates(memberToken) : undefined), [memberToken]);
   useEffect(() => (memberToken ? startAlerts(localPushGateway) : undefined), [memberToken]);
+  // A question can name someone, so it must not outlast the session.
+  useEffect(() => dismissDialog, [memberToken]);
 
   useEffect(() => {
     if (isOnline) return undefined;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { IconName } from '../components/common/Icon';
 import type { Tone } from '../constants/theme';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -20,9 +20,13 @@ interface Overlays {
 
 export const useOverlays = create<Overlays>(() => ({ dialog: null, toast: null }));
 
+export function dismissDialog(): void {
+  useOverlays.getState().dialog?.answer(false);
+}
+
 /** Resolves to true only when the member presses the confirming button. */
 export function confirm(question: Question): Promise<boolean> {
-  useOverlays.getState().dialog?.answer(false);
+  dismissDialog();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useOverlays.setState({ dialog: null });
