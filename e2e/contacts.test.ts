@@ -2,12 +2,12 @@ import { api } from '@matchmaking/contract';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { useStage, type Person } from './support';
+import { openFromMore, openTab } from './support/chatting';
 import { answerPrivacyQuestions, choose, pasteContacts, press, see } from './support/joining';
 
 const stage = useStage();
 const { world } = stage;
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const contactCount = async (person: Person) => (await person.call(api.networkSummary)).contactCount;
 
 async function chooseFile(page: Page, name: string, buffer: Buffer) {
@@ -176,6 +176,16 @@ test('My network shows reach and saved names, and adds, blocks and removes', asy
   await press(page, 'Clear');
   await see(page, '2 members within your reach');
 
+  await openFromMore(page, 'Privacy & brokers');
+  await press(page, /^Hide me from…/);
+  await press(page, 'Choose from contacts');
+  await see(page, 'Dr. Farah');
+  await visit.screenshot('contacts-picker');
+  await press(page, 'Close');
+  await press(page, 'Back');
+  await press(page, 'Back');
+
+  await openTab(page, 'Network');
   await press(page, 'Your synced contacts');
   await see(page, '3 numbers are synced');
   await visit.screenshot('network-synced-contacts');

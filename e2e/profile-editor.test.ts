@@ -33,8 +33,9 @@ async function onlyProfileOf(person: Person) {
   return person.call(api.managedProfile, { params: { id: profile!.id } });
 }
 
-test('a half-filled form and its photos outlast a restart, and are published', async () => {
+test('a half-filled form and its photos outlast a restart, and are published to the chosen audience', async () => {
   const meera = await world.join('Meera Iyer');
+  const colleague = world.person();
   const visit = await stage.signInAs(meera);
   const { page } = visit;
   await button(page, 'Create a profile').click();
@@ -70,14 +71,23 @@ test('a half-filled form and its photos outlast a restart, and are published', a
   await visit.screenshot('editor-faults');
   await fillBackground(page);
   await button(page, 'Publish').click();
-  await button(page, /^Hide me from…/).waitFor();
+  await radio(page, '1st degree only').click();
   await visit.screenshot('editor-before-publishing');
+  await button(page, /^Hide me from…/).click();
+  await field(page, 'Their mobile number').fill(colleague.phone);
+  await page.goBack();
+  await shown(page, /^You are not hidden from \+91.* yet$/).waitFor();
+  await button(page, 'Stay').click();
+  await button(page, 'Hide me from them').click();
+  await shown(page, /^You are hidden from/).waitFor();
+  await page.goBack();
   await button(page, 'Publish now').click();
   await shown(page, 'Searching for yourself').waitFor();
 
   const saved = await onlyProfileOf(meera);
   expect(saved).toMatchObject({
     state: 'published',
+    visibleDegree: 1,
     displayName: 'Meera Iyer',
     heightCm: 163,
     city: 'Pune',
@@ -146,6 +156,10 @@ test("a mother creates her son's profile, but not for a son under 18", async () 
   await shown(page, 'Acting for Karthik Rao').waitFor();
   await shown(page, 'This profile is a draft').waitFor();
   await visit.screenshot('feed-draft');
+  await button(page, /Switch$/).click();
+  await radio(page, /^Karthik Rao/).waitFor();
+  await visit.screenshot('profile-switcher');
+  await button(page, 'Close').click();
   await button(page, 'Finish and publish').click();
   await button(page, 'Publish').click();
   await button(page, 'Publish now').click();

@@ -22,7 +22,7 @@ interface Write<Arguments extends unknown[], Result> {
   clearError: () => void;
 }
 
-type Answer<Reply> = { status: 'sent'; reply: Reply } | { status: 'failed'; error: ApiError };
+export type Answer<Reply> = { status: 'sent'; reply: Reply } | { status: 'failed'; error: ApiError };
 
 function useAttempt<Arguments extends unknown[], Result extends { status: string; error?: ApiError }>(
   attempt: (...input: Arguments) => Promise<Result>,

@@ -20,6 +20,12 @@ export function useProfileDraft(key: string): ProfileDraft | undefined {
   return useDrafts((drafts) => drafts[key]);
 }
 
+/** Whom a new profile is for is noted with the first tap, and is no change by itself. */
+export function hasUnsavedChanges(key: string): boolean {
+  const draft = useDrafts.getState()[key];
+  return Boolean(draft?.photos) || Object.keys(draft?.fields ?? {}).some((name) => name !== 'relation');
+}
+
 /** The latest unfinished new profile that suits, or else a fresh key. */
 export function keyForNewProfile(suits: (relation: Relation | null | undefined) => boolean): string {
   const unfinished = Object.entries(useDrafts.getState()).filter(

@@ -24,6 +24,18 @@ export const member = {
   notifications: { approaches: true, messages: true, requests: true, rewards: true },
 };
 
+export const ownProfile = {
+  id: 'mine',
+  displayName: 'Meera Iyer',
+  relation: 'self',
+  state: 'published',
+  photoId: null,
+  role: 'holder',
+  actsAsBroker: false,
+  consent: 'own',
+  powers: ['browse', 'edit'],
+};
+
 export function signInAs(changes = {}) {
   const me = { ...member, ...changes };
   server.answer(api.me, me);

@@ -1,14 +1,12 @@
 import { api } from '@matchmaking/contract';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Linking, type ScrollView } from 'react-native';
+import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useContactsImport } from '../../hooks/useContactsImport';
 import { useContactsSync } from '../../hooks/useContactsSync';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
 import { hasAddressBook } from '../../services/contacts/addressBook';
-import { confirm } from '../../store/overlays';
 import { Button, Notice, Screen } from '../common';
 import { EmptyNetwork } from '../network/EmptyNetwork';
 import { ImportForm } from './ImportForm';
@@ -23,17 +21,8 @@ interface ContactsFlowProps {
   onFinish: () => void;
 }
 
-function confirmDiscard(): Promise<boolean> {
-  return confirm({
-    title: t('network.import.discard'),
-    confirmLabel: t('common.outbox.discard'),
-    danger: true,
-  });
-}
-
 /** From the explanation to the members found. Declining sends nothing, so a first feed stays empty. */
 export function ContactsFlow({ frame, finishLabel, onFinish }: ContactsFlowProps): ReactElement {
-  const navigation = useAppNavigation();
   const hasSynced = Boolean(useRead(api.me).data?.lastSyncedAt);
   const { step, failure, start, importEntries, decline } = useContactsSync(hasSynced && !hasAddressBook);
   const form = useContactsImport(importEntries);
@@ -45,9 +34,13 @@ export function ContactsFlow({ frame, finishLabel, onFinish }: ContactsFlowProps
   }, [form.pasteFault]);
 
   const hasUnsentText = step.name === 'importing' && form.text.trim() !== '';
-  usePreventRemove(hasUnsentText, ({ data }) => {
-    void confirmDiscard().then((confirmed) => confirmed && navigation.dispatch(data.action));
-  });
+  useAskBeforeLeaving(
+    hasUnsentText && {
+      title: t('network.import.discard'),
+      confirmLabel: t('common.outbox.discard'),
+      danger: true,
+    },
+  );
 
   const screen = (body: ReactNode, footer?: ReactNode): ReactElement => (
     <Screen key={step.name} {...frame} scrollRef={scroll} footer={footer}>

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import { confirm } from '../../store/overlays';
-import { discardDraft } from '../../store/profileDrafts';
+import { discardDraft, hasUnsavedChanges } from '../../store/profileDrafts';
 import { Notice } from '../common';
 import type { FormPartProps } from './FormField';
 
 /** Explains a form that opens with changes that are not saved. */
 export function DraftNotice({ form, onRetry }: FormPartProps & { onRetry: () => void }): ReactElement | null {
   const { draft, draftKey } = form;
-  const [wasRestored, setRestored] = useState(
-    Boolean(draft?.photos) || Object.keys(draft?.fields ?? {}).some((name) => name !== 'relation'),
-  );
+  const [wasRestored, setRestored] = useState(() => hasUnsavedChanges(draftKey));
   const discard = async (): Promise<void> => {
     const isSure = await confirm({
       title: t('profiles.profileEditor.discardQuestion'),

@@ -1,8 +1,9 @@
+import { api } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { t } from '../../i18n';
-import { AppText, ProgressBar, Screen, Stack } from '../common';
+import { AppText, ProgressBar, Screen, Stack, UnsentWrites } from '../common';
 import { describeRole } from '../profiles/profileRole';
 import { BackgroundFields } from './BackgroundFields';
 import { BasicFields } from './BasicFields';
@@ -43,6 +44,7 @@ export function EditorForm(subject: EditorSubject): ReactElement {
         <PhotoFields form={form} />
         <BasicFields form={form} />
         <BackgroundFields form={form} />
+        <UnsentWrites routes={[api.updateProfile]} />
         {saved && <ManageProfile profile={saved} onSave={saving.save} />}
       </View>
     </Screen>

@@ -1,12 +1,12 @@
 import { api, type ManagedProfile } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
-import { useWrite } from '../../hooks/useWrite';
+import { useQueuedWrite, useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { confirm, toast } from '../../store/overlays';
 import { discardDraft } from '../../store/profileDrafts';
 import { SettingsGroup, SettingsRow } from '../common';
-import type { WantedState } from './useProfileSaving';
+import type { WantedState } from './useFieldSending';
 
 interface ManageProfileProps {
   profile: ManagedProfile;
@@ -15,7 +15,7 @@ interface ManageProfileProps {
 
 export function ManageProfile({ profile, onSave }: ManageProfileProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const update = useWrite(api.updateProfile);
+  const update = useQueuedWrite(api.updateProfile);
   const removal = useWrite(api.removeProfile);
   const { id, state, displayName: name } = profile;
   const governs = profile.powers.includes('govern');
@@ -23,8 +23,10 @@ export function ManageProfile({ profile, onSave }: ManageProfileProps): ReactEle
 
   // Apart from the form, so that a half-made edit never stands in the way of hiding a profile.
   const pause = async (): Promise<void> => {
-    const { status } = await update.run({ params: { id }, body: { state: 'paused' } });
+    const label = t('profiles.marks.forName', { action: t('profiles.profileEditor.pause'), name });
+    const { status } = await update.run({ params: { id }, body: { state: 'paused' } }, { label });
     if (status === 'sent') toast(t('profiles.profileEditor.saved.paused'));
+    if (status === 'queued') toast(t('profiles.profileEditor.pauseQueued'), 'warning');
   };
   const republish = async (): Promise<void> => {
     const isSure = await confirm({

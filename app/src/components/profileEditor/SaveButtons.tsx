@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { AppText, Button, Notice, Row, SettingsGroup, SettingsRow, Sheet } from '../common';
+import { Button, Notice, Row } from '../common';
+import { BeforePublishing } from './BeforePublishing';
 import type { FormPartProps } from './FormField';
 import type { ProfileSaving } from './useProfileSaving';
 
 const SHARED_WIDTH = { flexGrow: 1 };
 
 export function SaveButtons({ form, save, saving, failure }: FormPartProps & ProfileSaving): ReactElement {
-  const navigation = useAppNavigation();
   const [isAsking, setAsking] = useState(false);
   const { saved } = form;
   const state = saved?.state ?? 'draft';
@@ -19,10 +18,6 @@ export function SaveButtons({ form, save, saving, failure }: FormPartProps & Pro
   const publish = (): void => {
     if (!asksFirst) void save('published');
     else if (form.check(true)) setAsking(true);
-  };
-  const answer = (act: () => void) => (): void => {
-    setAsking(false);
-    act();
   };
 
   return (
@@ -47,25 +42,17 @@ export function SaveButtons({ form, save, saving, failure }: FormPartProps & Pro
           />
         )}
       </Row>
-      <Sheet
-        visible={isAsking}
-        onClose={() => setAsking(false)}
-        title={t('profiles.profileEditor.beforePublishing')}
-      >
-        <AppText color="secondary">{t('profiles.profileEditor.audience')}</AppText>
-        <SettingsGroup>
-          <SettingsRow
-            icon="eye-off-outline"
-            title={t('privacy.hideMeFrom.title')}
-            caption={t('profiles.profileEditor.hideCaption')}
-            onPress={answer(() => navigation.navigate('HideMeFrom'))}
-          />
-        </SettingsGroup>
-        <Button
-          label={t('profiles.profileEditor.publishNow')}
-          onPress={answer(() => void save('published'))}
+      {asksFirst && (
+        <BeforePublishing
+          form={form}
+          visible={isAsking}
+          onClose={() => setAsking(false)}
+          onPublish={() => {
+            setAsking(false);
+            void save('published');
+          }}
         />
-      </Sheet>
+      )}
     </>
   );
 }

@@ -28,6 +28,7 @@ export interface EditorValues extends Omit<ProfileFields, 'relation' | 'gender' 
   subjectHash: ChosenNumber | null;
   subjectAgreed: boolean;
   role: DelegateRole;
+  visibleDegree: number;
 }
 
 export type FieldName = keyof EditorValues;
@@ -51,6 +52,7 @@ const BLANK: EditorValues = {
   subjectHash: null,
   subjectAgreed: false,
   role: 'helper',
+  visibleDegree: LIMITS.maxDegree,
 };
 
 const GENDER_OF: Partial<Record<Relation, Gender>> = { son: 'male', daughter: 'female' };
@@ -107,7 +109,7 @@ function subjectFaults(values: EditorValues, { isNew, today }: Occasion): Faults
   };
 }
 
-type CheckedFields = Omit<ProfileFields, 'birthDate' | 'seeking'> & Partial<ProfileFields>;
+export type CheckedFields = Omit<ProfileFields, 'birthDate' | 'seeking'> & Partial<ProfileFields>;
 
 /** The fields as the server takes them, or every fault at once. */
 export function checkValues(

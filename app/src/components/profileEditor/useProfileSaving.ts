@@ -1,19 +1,20 @@
-import { api, type ProfileChanges, type ProfileState } from '@matchmaking/contract';
-import { useState } from 'react';
-import { useWrite } from '../../hooks/useWrite';
+import { api, type ProfileState } from '@matchmaking/contract';
+import { useEffect, useState } from 'react';
+import { useQueuedWrites } from '../../hooks/useOutboxEntries';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ApiError } from '../../services/api/ApiError';
-import { hashNumber } from '../../services/contacts/hashing';
+import { retryNow } from '../../services/outbox';
+import { isUnsent } from '../../services/outbox/entries';
 import { savePhotos } from '../../services/photos/savePhotos';
 import { actFor } from '../../store/activeProfile';
 import { toast } from '../../store/overlays';
-import { discardDraft, markFieldsSaved } from '../../store/profileDrafts';
+import { discardDraft, hasUnsavedChanges, markFieldsSaved } from '../../store/profileDrafts';
 import { isFieldName } from './editorValues';
+import { useFieldSending, type WantedState } from './useFieldSending';
 import type { ProfileFormState } from './useProfileForm';
 
-/** Undefined leaves the profile's state as it is. */
-export type WantedState = ProfileChanges['state'];
+const PRIVACY_ROUTES = [api.block, api.updatePrivacy, api.updateMe];
 
 export interface ProfileSaving {
   save: (state: WantedState) => Promise<void>;
@@ -33,28 +34,23 @@ function confirmation(isOwn: boolean, wanted: WantedState, state: ProfileState):
 }
 
 export function useProfileSaving(form: ProfileFormState): ProfileSaving {
-  const { saved, values, draft, draftKey, me } = form;
+  const { saved, values, draft, draftKey } = form;
   const navigation = useAppNavigation();
-  const create = useWrite(api.createProfile, { inlineError: true });
-  const update = useWrite(api.updateProfile, { inlineError: true });
+  const sendFields = useFieldSending(form);
+  const awaitsPrivacy = useQueuedWrites(PRIVACY_ROUTES).some(isUnsent);
   const [saving, setSaving] = useState<ProfileSaving['saving']>();
   const [uploads, setUploads] = useState<ProfileSaving['uploads']>();
   const [failure, setFailure] = useState<string>();
   const isOwn = values.relation === 'self';
 
-  const sendFields = async (fields: NonNullable<ReturnType<typeof form.check>>, state: WantedState) => {
-    if (saved) {
-      const changed = Object.entries(fields).filter(([name]) => name in (draft?.fields ?? {}));
-      return update.run({ params: { id: saved.id }, body: { ...Object.fromEntries(changed), state } });
-    }
-    const number = isOwn ? null : values.subjectHash;
-    const subject = number && {
-      subjectHash: await hashNumber(number.phone),
-      subjectAgreed: values.subjectAgreed,
-      role: me.brokerMode ? values.role : undefined,
-    };
-    return create.run({ body: { ...fields, ...subject, state } });
-  };
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (!saving && !uploads && hasUnsavedChanges(draftKey))
+          toast(t('profiles.profileEditor.kept'), 'warning');
+      }),
+    [navigation, draftKey, saving, uploads],
+  );
 
   const sendPhotos = async (id: string): Promise<boolean> => {
     if (!draft?.photos) return true;
@@ -69,6 +65,11 @@ export function useProfileSaving(form: ProfileFormState): ProfileSaving {
   const save = async (state: WantedState): Promise<void> => {
     const fields = form.check((state ?? saved?.state) === 'published');
     if (!fields || saving) return;
+    // Publishing would overtake the outbox, and show the profile to those it is being hidden from.
+    if (state === 'published' && awaitsPrivacy) {
+      retryNow();
+      return setFailure(t('profiles.profileEditor.awaitsPrivacy'));
+    }
     setFailure(undefined);
     setSaving({ state });
     const result = await sendFields(fields, state).catch(
@@ -76,9 +77,9 @@ export function useProfileSaving(form: ProfileFormState): ProfileSaving {
     );
     setSaving(undefined);
     if (result.status === 'failed') {
-      const { reply, message } = result.error;
+      const { kind, reply, message } = result.error;
       if (isFieldName(reply?.field)) form.show({ [reply.field]: message });
-      else setFailure(message);
+      else setFailure(kind === 'unreachable' ? t('profiles.profileEditor.unreachable') : message);
     }
     if (result.status !== 'sent') return;
 

@@ -1,15 +1,18 @@
 import { api } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
 import { ShowMore } from '../../components/approaches/ShowMore';
-import { AppText, Button, Screen, Section, UnsentWrites } from '../../components/common';
+import { AppText, Button, Notice, Screen, Section, UnsentWrites } from '../../components/common';
 import { NumberChooser, type ChosenNumber } from '../../components/contacts/NumberChooser';
 import { spacedNumber } from '../../components/contacts/spacedNumber';
 import { BlockedPerson, useBlockedPeople } from '../../components/privacy/BlockedPerson';
+import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useQueuedWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import { ApiError } from '../../services/api/ApiError';
 import { hashNumber } from '../../services/contacts/hashing';
 import { toast } from '../../store/overlays';
+
+const nameOf = ({ name, phone }: ChosenNumber): string => name || spacedNumber(phone);
 
 export function HideMeFrom(): ReactElement {
   const [chosen, setChosen] = useState<ChosenNumber | null>(null);
@@ -17,10 +20,21 @@ export function HideMeFrom(): ReactElement {
   const block = useQueuedWrite(api.block, { inlineError: true });
   const { query, people } = useBlockedPeople();
   const numbers = people.filter(({ isMember }) => !isMember);
+  useAskBeforeLeaving(
+    chosen &&
+      !block.isPending && {
+        icon: 'eye-outline',
+        title: t('privacy.hideMeFrom.unfinished.title', { name: nameOf(chosen) }),
+        message: t('privacy.hideMeFrom.unfinished.message'),
+        confirmLabel: t('privacy.hideMeFrom.unfinished.leave'),
+        cancelLabel: t('privacy.hideMeFrom.unfinished.stay'),
+        danger: true,
+      },
+  );
 
   const hide = async (): Promise<void> => {
     if (!chosen) return setFault(t('privacy.hideMeFrom.numberNeeded'));
-    const name = chosen.name || spacedNumber(chosen.phone);
+    const name = nameOf(chosen);
     const body = { phoneHash: await hashNumber(chosen.phone) };
     const result = await block.run(
       { body },
@@ -62,6 +76,13 @@ export function HideMeFrom(): ReactElement {
         </Section>
       )}
       <ShowMore query={query} />
+      {query.isError && !query.data && (
+        <Notice
+          tone="warning"
+          message={t('privacy.hideMeFrom.listFailed')}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      )}
     </Screen>
   );
 }
