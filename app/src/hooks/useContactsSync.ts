@@ -10,6 +10,7 @@ import {
 } from '../services/contacts/addressBook';
 import type { ContactEntry } from '../services/contacts/entry';
 import { addContacts, syncAddressBook, type SyncProgress, type SyncResult } from '../services/contacts/sync';
+import { useCountryQuestion } from './useCountryQuestion';
 
 type SyncStep =
   | { name: 'explaining' | 'importing' | 'denied' | 'blocked' }
@@ -28,7 +29,10 @@ interface ContactsSyncFlow {
 }
 
 export function useContactsSync(opensOnImport: boolean): ContactsSyncFlow {
-  const [step, setStep] = useState<SyncStep>({ name: opensOnImport ? 'importing' : 'explaining' });
+  const askCountry = useCountryQuestion();
+  const [step, setStep] = useState<SyncStep>({
+    name: opensOnImport && !askCountry ? 'importing' : 'explaining',
+  });
   const [failure, setFailure] = useState<string>();
   const isRunning = useRef(false);
   const onProgress = (progress: SyncProgress): void => setStep({ name: 'working', progress });
@@ -72,7 +76,11 @@ export function useContactsSync(opensOnImport: boolean): ContactsSyncFlow {
   return {
     step,
     failure,
-    start: () => (hasAddressBook ? syncWith(askForAccess) : setStep({ name: 'importing' })),
+    start: async () => {
+      if (askCountry) await askCountry();
+      if (hasAddressBook) syncWith(askForAccess);
+      else setStep({ name: 'importing' });
+    },
     importEntries: (entries) =>
       void attempt(async () => {
         onProgress({ stage: 'sending', done: 0, total: 0 });

@@ -6,13 +6,14 @@ import { useState } from 'react';
 import { AppState, Linking } from 'react-native';
 import { NumberChooser } from '../../src/components/contacts/NumberChooser';
 import { ContactsSync } from '../../src/screens/network/ContactsSync';
+import { readCache, readKey } from '../../src/services/api/readCache';
 import {
   addContacts,
   refreshContactsIfDue,
   removeContacts,
   syncAddressBook,
 } from '../../src/services/contacts/sync';
-import { renderScreen, signInAs } from '../support/renderApp';
+import { member, renderScreen, signInAs } from '../support/renderApp';
 import { server } from '../support/standInServer';
 
 const GRANTED = { granted: true, canAskAgain: true, accessPrivileges: 'all' };
@@ -74,6 +75,21 @@ test('a mobile after a landline is synced, and service codes and blanks are skip
   expect(screen.getByText('Aai')).toBeTruthy();
   expect(screen.getByText('3 entries skipped')).toBeTruthy();
   expect(syncs()).toEqual([{ hashes: [hashOf(MOTHER)], mode: 'replace' }]);
+});
+
+test.each([
+  ['+971501234567', 'United Arab Emirates (+971)', '055 765 4321', '+971557654321'],
+  ['+447400123456', 'United Kingdom (+44)', '07911 123456', '+447911123456'],
+  ['+14165550123', 'United States or Canada (+1)', '(905) 234-5678', '+19052345678'],
+  ['+971501234567', 'India (+91)', '99887 76655', BY_HAND],
+])('the member %s is asked, answers %s, and %s is read as %s', async (phone, answer, local, read) => {
+  signInAs({ phone });
+  readCache.setQueryData(readKey(api.me), { ...member, phone });
+  phoneHas([saved('Imran', local), saved('Aai', MOTHER)]);
+  await pressSync();
+  fireEvent.press(await screen.findByLabelText(answer));
+  await screen.findByText('2 mobile numbers synced');
+  expect(syncs()).toMatchObject([{ hashes: [hashOf(read), hashOf(MOTHER)] }]);
 });
 
 test('a large address book is read in pages, with progress, and sent at once', async () => {

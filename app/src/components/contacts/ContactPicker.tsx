@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { useCountryQuestion } from '../../hooks/useCountryQuestion';
 import { t } from '../../i18n';
 import {
   askForAccess,
@@ -32,10 +33,11 @@ async function offerSettings(): Promise<void> {
 }
 
 /** The mobile numbers of the one contact that the member picks. */
-async function pickOnPhone(): Promise<ChosenNumber[]> {
+async function pickOnPhone(askCountry?: () => Promise<void>): Promise<ChosenNumber[]> {
   const access = await askForAccess();
   if (access === 'blocked') await offerSettings();
   if (!canRead(access)) return [];
+  await askCountry?.();
   const entry = await pickFromAddressBook(useDeviceContacts.getState().country);
   if (entry?.phones.length === 0) toast(t('network.chooser.noMobile'), 'warning');
   return entry?.phones.map((phone) => ({ phone, name: entry.name || undefined })) ?? [];
@@ -79,6 +81,7 @@ function Choices({
 /** Offers the phone's own picker, or in a browser the numbers that were pasted or imported there. */
 export function ContactPicker({ onPick }: { onPick: (chosen: ChosenNumber) => void }): ReactElement | null {
   const added = useDeviceContacts((contacts) => contacts.added);
+  const askCountry = useCountryQuestion();
   const [options, setOptions] = useState<ChosenNumber[]>([]);
   const [isOpen, setOpen] = useState(false);
   if (!hasAddressBook && Object.keys(added).length === 0) return null;
@@ -94,7 +97,7 @@ export function ContactPicker({ onPick }: { onPick: (chosen: ChosenNumber) => vo
         .map(([phone, name]) => ({ phone, name: name || undefined })),
     );
   const openPhonePicker = (): void =>
-    void pickOnPhone().then(
+    void pickOnPhone(askCountry).then(
       (numbers) => (numbers.length > 1 ? offer(numbers) : numbers.forEach((number) => onPick(number))),
       () => toast(t('network.chooser.failed'), 'error'),
     );

@@ -1,21 +1,14 @@
-import type { CountryCode } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
-import { useDeviceContacts } from '../../store/contacts';
+import { chooseCountry, useDeviceContacts } from '../../store/contacts';
 import { ChoiceChips, SettingsGroup, SettingsRow, Sheet } from '../common';
-
-const COUNTRIES = Object.entries(t('network.country.names', { returnObjects: true })).map(
-  ([code, label]) => ({
-    value: code as CountryCode,
-    label,
-  }),
-);
+import { COUNTRIES, countryLabel, type Country } from './countries';
 
 export function CountryChoice(): ReactElement {
   const country = useDeviceContacts((contacts) => contacts.country);
   const [isOpen, setOpen] = useState(false);
-  const choose = (chosen: CountryCode): void => {
-    useDeviceContacts.setState({ country: chosen });
+  const choose = (chosen: Country): void => {
+    chooseCountry(chosen);
     setOpen(false);
   };
   return (
@@ -23,7 +16,7 @@ export function CountryChoice(): ReactElement {
       <SettingsGroup>
         <SettingsRow
           icon="globe-outline"
-          title={COUNTRIES.find(({ value }) => value === country)?.label ?? country}
+          title={countryLabel(country)}
           caption={t('network.country.caption')}
           onPress={() => setOpen(true)}
         />
@@ -31,7 +24,7 @@ export function CountryChoice(): ReactElement {
       <Sheet visible={isOpen} onClose={() => setOpen(false)} title={t('network.country.title')}>
         <ChoiceChips
           label={t('network.country.caption')}
-          options={COUNTRIES}
+          options={COUNTRIES.map((value) => ({ value, label: countryLabel(value) }))}
           value={country}
           onChange={choose}
         />
