@@ -2,7 +2,8 @@ import { api } from '@matchmaking/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Feed } from '../src/screens/profiles/Feed';
 import { retryNow } from '../src/services/outbox';
-import { renderScreen, signInAs } from './support/renderApp';
+import { usePurpose } from '../src/store/onboarding';
+import { ownProfile, renderScreen, signInAs } from './support/renderApp';
 import { server } from './support/standInServer';
 
 const page = (...items) => ({ items, nextCursor: null });
@@ -22,18 +23,7 @@ const ravi = {
 
 function openFeed(changes = {}) {
   signInAs();
-  const profile = {
-    id: 'mine',
-    displayName: 'Meera Iyer',
-    relation: 'self',
-    state: 'published',
-    photoId: null,
-    role: 'holder',
-    actsAsBroker: false,
-    consent: 'own',
-    powers: ['browse', 'edit'],
-  };
-  server.answer(api.myProfiles, page({ ...profile, ...changes }));
+  server.answer(api.myProfiles, page({ ...ownProfile, ...changes }));
   renderScreen(Feed);
 }
 
@@ -44,6 +34,35 @@ test('a feed that failed to load can be tried again', async () => {
   server.answer(api.feed, page(ravi));
   fireEvent.press(retry);
   expect(await screen.findByText('through your network')).toBeTruthy();
+});
+
+test('until one is chosen, the feed is for the first profile that is still looking', async () => {
+  signInAs();
+  const child = (displayName, state) => ({
+    ...ownProfile,
+    id: displayName,
+    displayName,
+    state,
+    consent: 'managed',
+  });
+  server.answer(api.myProfiles, page(child('Aditya', 'matched'), child('Kavya', 'published')));
+  server.answer(api.feed, page(ravi));
+  renderScreen(Feed);
+  await screen.findByText('Ravi, 30');
+  expect(screen.getByText('Acting for Kavya')).toBeTruthy();
+});
+
+test('a member who only connects others is not asked whom they are looking for', async () => {
+  signInAs({ lastSyncedAt: '2026-01-01T00:00:00Z' });
+  usePurpose.setState({ onlyConnects: true });
+  server.answer(api.myProfiles, page());
+  server.answer(api.networkSummary, {
+    contactCount: 9,
+    memberCount: 2,
+    reach: { first: 2, second: 0, third: 0 },
+  });
+  renderScreen(Feed);
+  expect(await screen.findByText('You are connecting others')).toBeTruthy();
 });
 
 test('a mark and its undoing show at once while offline, and are sent in order', async () => {

@@ -11,14 +11,15 @@ interface ActiveProfile {
   query: UseQueryResult<Page<MyProfile>>;
 }
 
-/** The profile that the member chose to act for while they still may, and otherwise their first. */
+/** The profile that the member chose to act for while they still may, and otherwise their first that is still looking. */
 export function useActiveProfile(): ActiveProfile {
   const chosenId = useChosenProfile((chosen) => chosen.profileId);
   const query = useRead(api.myProfiles, { query: { limit: LIMITS.maxPageSize } });
-  const listed = query.data?.items.find(({ id }) => id === chosenId);
+  const profiles = query.data?.items ?? [];
+  const listed = profiles.find(({ id }) => id === chosenId);
+  const usual = profiles.find(({ state }) => state !== 'matched') ?? profiles[0];
   const mayBeOnLaterPage = chosenId && !listed && query.data?.nextCursor;
   const later = useRead(api.managedProfile, mayBeOnLaterPage ? { params: { id: chosenId } } : null);
-  const profile =
-    mayBeOnLaterPage && later.error?.kind !== 'refused' ? later.data : (listed ?? query.data?.items[0]);
+  const profile = mayBeOnLaterPage && later.error?.kind !== 'refused' ? later.data : (listed ?? usual);
   return { profile, can: (power) => profile?.powers.includes(power) ?? false, query };
 }

@@ -4,6 +4,7 @@ import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useShareInvite } from '../../services/sharing';
+import { usePurpose } from '../../store/onboarding';
 import { Button, EmptyState, LoadingState } from '../common';
 
 export function NobodyInNetwork(): ReactElement {
@@ -27,6 +28,8 @@ export function NoProfileYet(): ReactElement {
   const shareInvite = useShareInvite();
   const network = useRead(api.networkSummary);
   const hasSynced = Boolean(useRead(api.me).data?.lastSyncedAt);
+  const { onlyConnects } = usePurpose();
+  const invite = { label: t('profiles.feed.invite'), onPress: shareInvite };
   const create = {
     label: t('profiles.feed.createProfile'),
     onPress: () => navigation.navigate('ProfileEditor'),
@@ -40,13 +43,24 @@ export function NoProfileYet(): ReactElement {
       </>
     );
   }
+  if (onlyConnects) {
+    return (
+      <EmptyState
+        icon="git-network-outline"
+        title={t('profiles.feed.connectingTitle')}
+        message={t('profiles.feed.connectingMessage')}
+        action={invite}
+        secondaryAction={create}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="heart-outline"
       title={t('profiles.feed.noProfileTitle')}
       message={t('profiles.feed.noProfileMessage')}
       action={create}
-      secondaryAction={{ label: t('profiles.feed.invite'), onPress: shareInvite }}
+      secondaryAction={invite}
     />
   );
 }

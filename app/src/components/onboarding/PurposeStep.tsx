@@ -10,7 +10,9 @@ import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { usePurpose } from '../../store/onboarding';
 import { Button, ChoiceChips, EmptyState, RadioCards, Screen, Sheet } from '../common';
+import { isOwnProfile } from '../profiles/profileRole';
 import { StepHeader, StepScreen } from './StepScreen';
 
 const PURPOSES = [
@@ -24,15 +26,16 @@ const OTHER_RELATIONS = relations.exclude(['self']).options;
 
 function Ready({ profile, footer }: { profile: MyProfile; footer: ReactElement }): ReactElement {
   const shown = profile.state === 'published' ? 'published' : 'saved';
+  const whose = t(isOwnProfile(profile) ? 'common.role.self' : 'onboarding.ready.theirs', {
+    name: profile.displayName,
+  });
   return (
     <Screen pinned={<StepHeader step="purpose" />} footer={footer}>
       <EmptyState
         icon="checkmark"
         tone="success"
         title={t('onboarding.ready.title')}
-        message={t(`onboarding.ready.${profile.consent === 'waiting' ? 'waiting' : shown}`, {
-          name: profile.displayName,
-        })}
+        message={t(`onboarding.ready.${profile.consent === 'waiting' ? 'waiting' : shown}`, { whose })}
       />
     </Screen>
   );
@@ -52,6 +55,7 @@ export function PurposeStep(): ReactElement {
     navigation.navigate('ProfileEditor', { relation });
   };
   const submit = (): void => {
+    usePurpose.setState({ onlyConnects: purpose === 'connector' });
     if (purpose === 'self') openEditor('self');
     else if (purpose === 'other') setAskingRelation(true);
     else finish({ brokerMode: purpose === 'broker' });
