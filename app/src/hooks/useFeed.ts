@@ -20,7 +20,10 @@ export function useFeed(id: string): ProfileFeed {
   const cards = query.items.flatMap((card): FeedCard[] => {
     const mark = marks.markOf(card.profileId, card.standing.shortlisted ? 'shortlist' : null);
     if (isHidden(card.profileId) || (mark && mark !== 'shortlist')) return [];
-    return [{ ...card, standing: { ...card.standing, shortlisted: mark === 'shortlist' } }];
+    const shortlisted = mark === 'shortlist';
+    // An unchanged card keeps its identity, so that its row is not drawn again.
+    if (shortlisted === card.standing.shortlisted) return [card];
+    return [{ ...card, standing: { ...card.standing, shortlisted } }];
   });
   return { query, cards, filters, marks };
 }

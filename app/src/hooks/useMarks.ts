@@ -10,11 +10,25 @@ export type HidingMark = Exclude<MarkKind, 'shortlist'>;
 export interface Marks {
   /** A profile's mark, counting what is still queued. `saved` is the server's last word. */
   markOf: (profileId: string, saved: MarkKind | null) => MarkKind | null;
-  set: (target: Marked, kind: MarkKind) => void;
   clear: (target: Marked, kind: MarkKind) => void;
   hide: (target: Marked, kind: HidingMark, wasShortlisted: boolean) => void;
   /** The profile that was hidden last, for as long as that can be undone in one tap. */
   lastHidden: { message: string; undo: () => void; dismiss: () => void } | undefined;
+}
+
+function queueMark(
+  route: typeof api.setMark | typeof api.clearMark,
+  id: string,
+  { profileId: targetId, firstName: name }: Marked,
+  kind: MarkKind,
+): void {
+  const action = t(route === api.setMark ? `profiles.marks.${kind}` : 'profiles.marks.undo');
+  const label = t('profiles.marks.forName', { action, name });
+  queueSetting(route, { params: { id, kind, targetId } }, { label });
+}
+
+export function setShortlisted(id: string, target: Marked, isShortlisted: boolean): void {
+  queueMark(isShortlisted ? api.setMark : api.clearMark, id, target, 'shortlist');
 }
 
 /** The private marks of one profile. They show at once, and wait in the outbox when offline. */
@@ -24,22 +38,11 @@ export function useMarks(id: string): Marks {
   );
   const [last, setLast] = useState<{ target: Marked; kind: HidingMark; wasShortlisted: boolean }>();
 
-  const writer =
-    (route: typeof api.setMark | typeof api.clearMark) =>
-    ({ profileId: targetId, firstName: name }: Marked, kind: MarkKind): void => {
-      const action = t(route === api.setMark ? `profiles.marks.${kind}` : 'profiles.marks.undo');
-      queueSetting(
-        route,
-        { params: { id, kind, targetId } },
-        { label: t('profiles.marks.forName', { action, name }) },
-      );
-    };
-  const set = writer(api.setMark);
-  const clear = writer(api.clearMark);
+  const set = (target: Marked, kind: MarkKind): void => queueMark(api.setMark, id, target, kind);
+  const clear = (target: Marked, kind: MarkKind): void => queueMark(api.clearMark, id, target, kind);
   const dismiss = (): void => setLast(undefined);
 
   return {
-    set,
     clear,
     markOf: (profileId, saved) => {
       const latest = queued.filter(({ input }) => input.params.targetId === profileId).at(-1);

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, tones, type ColorName, type Tone } from '../../constants/theme';
 
@@ -13,9 +13,14 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = sizes.icon, color = 'text', tone }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = 'text',
+  tone,
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={tone ? tones[tone].ink : colors[color]} />;
-}
+});
 
 export function IconDisc({ name, size = 40, tone = 'peach' }: Omit<IconProps, 'color'>): ReactElement {
   return (

@@ -1,8 +1,10 @@
 import type { FeedCard } from '@matchmaking/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../constants/theme';
+import { setShortlisted } from '../../hooks/useMarks';
 import { t } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
 import { AppText, Avatar, Card, Chip, IconButton, Row, Stack, Tappable, useIsCramped } from '../common';
 import { StandingChip } from '../profiles/StandingChip';
 
@@ -17,21 +19,24 @@ function pathHint({ degree, connectorCount: count }: FeedCard): string {
 
 interface FeedRowProps {
   card: FeedCard;
-  onOpen: () => void;
-  /** Left out for a broker, who keeps no marks for a client. */
-  onShortlist?: () => void;
-  onMore: () => void;
+  /** The profile whose shortlist it can join. Left out for a broker, who keeps no marks for a client. */
+  shortlistOf?: string;
+  onMore: (card: FeedCard) => void;
 }
 
-export function FeedRow({ card, onOpen, onShortlist, onMore }: FeedRowProps): ReactElement {
-  const { firstName: name, age, city, occupation, degree, standing } = card;
+export const FeedRow = memo(function FeedRow({ card, shortlistOf, onMore }: FeedRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { profileId, firstName: name, age, city, occupation, degree, standing } = card;
   const isCramped = useIsCramped();
   const { width } = useWindowDimensions();
   const photoSize = Math.min(LARGEST_PHOTO, Math.round(width * PHOTO_SHARE_OF_WIDTH));
   const action = t(standing.shortlisted ? 'profiles.marks.shortlisted' : 'profiles.marks.shortlist');
   return (
     <Card style={styles.card}>
-      <Tappable onPress={onOpen} style={[styles.person, !isCramped && styles.beside]}>
+      <Tappable
+        onPress={() => navigation.navigate('ProfileDetail', { profileId })}
+        style={[styles.person, !isCramped && styles.beside]}
+      >
         <Avatar name={name} photoId={card.photoId} size={isCramped ? LARGEST_PHOTO : photoSize} />
         <Stack grow={!isCramped} gap="xs" align="flex-start">
           <Row wrap gap="none" style={styles.nameLine}>
@@ -55,13 +60,13 @@ export function FeedRow({ card, onOpen, onShortlist, onMore }: FeedRowProps): Re
         </Stack>
       </Tappable>
       <Stack gap="none" style={styles.buttons}>
-        {onShortlist && (
+        {shortlistOf !== undefined && (
           <IconButton
             plain
             tone={standing.shortlisted ? 'peach' : 'neutral'}
             icon={standing.shortlisted ? 'bookmark' : 'bookmark-outline'}
             label={t('profiles.marks.forName', { action, name })}
-            onPress={onShortlist}
+            onPress={() => setShortlisted(shortlistOf, card, !standing.shortlisted)}
           />
         )}
         <IconButton
@@ -69,12 +74,12 @@ export function FeedRow({ card, onOpen, onShortlist, onMore }: FeedRowProps): Re
           tone="neutral"
           icon="ellipsis-vertical"
           label={t('profiles.marks.more', { name })}
-          onPress={onMore}
+          onPress={() => onMore(card)}
         />
       </Stack>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },

@@ -1,12 +1,12 @@
 import { api, firstNameOf, type ProfileDetail } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
-import { useMarks } from '../../hooks/useMarks';
+import { setShortlisted, useMarks } from '../../hooks/useMarks';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ApproachActions } from '../approaches/ApproachActions';
-import { IconButton, Screen, SettingsGroup, SettingsRow } from '../common';
+import { IconButton, Screen, SettingsGroup, SettingsRow, useIsCramped } from '../common';
 import { HidingRows } from '../profiles/ProfileMenu';
 import { isOwnProfile } from '../profiles/profileRole';
 import { UndoBar } from '../profiles/UndoBar';
@@ -25,6 +25,7 @@ export function OtherProfile({ profile, actingId }: OtherProfileProps): ReactEle
   const activeId = useActiveProfile().profile?.id;
   const marks = useMarks(actingId ?? '');
   const block = useBlock();
+  const isCramped = useIsCramped();
   const [safety, setSafety] = useState({ visible: false, reportOnly: false });
 
   const name = firstNameOf(profile.displayName);
@@ -48,19 +49,22 @@ export function OtherProfile({ profile, actingId }: OtherProfileProps): ReactEle
       }
       actions={
         <>
-          {canMark && !marks.lastHidden && (
+          {actingId && canMark && !marks.lastHidden && (
             <IconButton
               icon={isShortlisted ? 'bookmark' : 'bookmark-outline'}
               label={t(isShortlisted ? 'profiles.marks.remove' : 'profiles.marks.shortlist')}
-              onPress={() => (isShortlisted ? marks.clear : marks.set)(marked, 'shortlist')}
+              onPress={() => setShortlisted(actingId, marked, !isShortlisted)}
             />
           )}
-          <IconButton
-            tone="neutral"
-            icon="flag-outline"
-            label={t('safety.title')}
-            onPress={() => setSafety({ visible: true, reportOnly: false })}
-          />
+          {/* The name needs the room, and both are at the foot of the page too. */}
+          {!isCramped && (
+            <IconButton
+              tone="neutral"
+              icon="flag-outline"
+              label={t('safety.title')}
+              onPress={() => setSafety({ visible: true, reportOnly: false })}
+            />
+          )}
         </>
       }
       footer={marks.lastHidden ? <UndoBar {...marks.lastHidden} dismiss={navigation.goBack} /> : approach}

@@ -1,6 +1,6 @@
 import type { FeedCard, FeedFilters, MyProfile } from '@matchmaking/contract';
-import { useState, type ReactElement } from 'react';
-import { IconButton, PagedList, QueryState, Stack } from '../../components/common';
+import { useCallback, useState, type ReactElement } from 'react';
+import { IconButton, PagedList, QueryState, Stack, useIsCramped } from '../../components/common';
 import { ActiveFilters } from '../../components/feed/ActiveFilters';
 import { FeedRow } from '../../components/feed/FeedRow';
 import { NobodyInNetwork, NoProfileYet, NoResults } from '../../components/feed/FeedStates';
@@ -28,18 +28,10 @@ function Matches({ profile }: { profile: MyProfile }): ReactElement {
   const filterCount = activeFilters(filters).length;
   const setFilters = (chosen: FeedFilters): void => setFeedFilters(profile.id, chosen);
   const hide = (card: FeedCard, kind: HidingMark): void => marks.hide(card, kind, card.standing.shortlisted);
-
-  const renderCard = (card: FeedCard): ReactElement => {
-    const toggleShortlist = card.standing.shortlisted ? marks.clear : marks.set;
-    return (
-      <FeedRow
-        card={card}
-        onShortlist={canMark ? () => toggleShortlist(card, 'shortlist') : undefined}
-        onOpen={() => navigation.navigate('ProfileDetail', { profileId: card.profileId })}
-        onMore={() => setMenu({ card, isOpen: true })}
-      />
-    );
-  };
+  const openMenu = useCallback((card: FeedCard): void => setMenu({ card, isOpen: true }), []);
+  // With large text, too many pinned lines would leave no room for a card.
+  const pinsFilters = !useIsCramped();
+  const filterPills = <ActiveFilters filters={filters} onChange={setFilters} />;
 
   return (
     <HomeScreen
@@ -64,7 +56,7 @@ function Matches({ profile }: { profile: MyProfile }): ReactElement {
       pinned={
         <Stack gap="xs">
           <ActingForStrip />
-          <ActiveFilters filters={filters} onChange={setFilters} />
+          {pinsFilters && filterPills}
         </Stack>
       }
       footer={marks.lastHidden && <UndoBar {...marks.lastHidden} />}
@@ -75,10 +67,13 @@ function Matches({ profile }: { profile: MyProfile }): ReactElement {
         query={query}
         items={cards}
         keyOf={(card) => card.profileId}
-        renderItem={renderCard}
+        renderItem={(card) => (
+          <FeedRow card={card} shortlistOf={canMark ? profile.id : undefined} onMore={openMenu} />
+        )}
         caption={t('profiles.feed.order')}
         header={
           <Stack>
+            {!pinsFilters && filterPills}
             <WaitingConsent />
             <StateNotice profile={profile} />
           </Stack>
