@@ -4,6 +4,7 @@ import { bornAgo, eventually, useStage } from './support';
 import { button, openFromMore } from './support/chatting';
 import {
   card,
+  clippedLabels,
   connector,
   field,
   namesShown,
@@ -12,6 +13,7 @@ import {
   shown,
   SMALL_PHONE,
   untilSheetCloses,
+  ZOOMED_PHONE,
 } from './support/matches';
 
 const stage = useStage();
@@ -58,6 +60,9 @@ test('acceptance 3: a contact is 1st degree, their contact 2nd, and nobody past 
   await visit.screenshot('feed');
   await page.setViewportSize(SMALL_PHONE.viewport);
   await visit.screenshot('feed-small');
+
+  await page.setViewportSize(ZOOMED_PHONE.viewport);
+  await expect.poll(() => clippedLabels(page), SOON).toEqual([]);
 });
 
 test('acceptance 4: a profile set to 1st degree only leaves the feed of someone at the 2nd', async () => {

@@ -4,6 +4,8 @@ import { drawPortrait } from '../../server/src/demo/portraits/portrait';
 import type { World } from '../../server/tests/support';
 
 export const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
+/** A phone of 360 points, with the page at 150%. */
+export const ZOOMED_PHONE = { viewport: { width: 240, height: 500 } };
 
 export const portrait = (name: string, gender: Gender, take = 0) =>
   drawPortrait({ name, gender, religion: 'Hindu' }, take);
@@ -45,6 +47,13 @@ export async function namesShown(page: Page) {
     );
   return cards.sort((a, b) => a.top - b.top).map(({ text }) => text.match(/(\p{L}+), \d/u)![1]);
 }
+
+export const clippedLabels = (page: Page) =>
+  page
+    .locator('[dir=auto]')
+    .evaluateAll((texts) =>
+      texts.filter((one) => one.scrollWidth > one.clientWidth).map((one) => one.textContent),
+    );
 
 export const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });

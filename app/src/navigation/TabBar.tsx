@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CountBadge, Icon, Row, Tappable } from '../components/common';
+import { AppText, CountBadge, Icon, Row, Tappable, useIsCramped } from '../components/common';
 import { colors, gradients, largestScale, sizes, space } from '../constants/theme';
 import { useActiveProfile } from '../hooks/useActiveProfile';
 import { useUnreadBehindBlocks } from '../hooks/useConversations';
@@ -36,6 +36,7 @@ function useTabCounts(): Partial<Record<TabName, number>> {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const counts = useTabCounts();
+  const isCramped = useIsCramped();
   return (
     <View style={{ paddingBottom: Math.max(insets.bottom, space.xs), backgroundColor: colors.page }}>
       <LinearGradient colors={gradients.hairline} start={[0, 0]} end={[1, 0]} style={styles.line} />
@@ -57,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-selected={isActive}
               aria-label={count ? t('common.withCount', { label, count }) : label}
               onPress={open}
-              style={styles.tab}
+              style={[styles.tab, !isCramped && styles.equalWidth]}
             >
               <Icon
                 name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
@@ -90,7 +91,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   line: { height: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: space.sm + 2, paddingBottom: space.xs },
+  equalWidth: { flexBasis: 0 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: space.sm + 2,
+    paddingBottom: space.xs,
+  },
   underline: { width: 32, height: 2 },
   idle: { opacity: 0 },
   badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs + 2 },

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
   bar: {
     marginHorizontal: space.lg,
     marginTop: space.sm,
+    marginBottom: space.xs,
     padding: space.xs,
     borderRadius: radius.round,
     backgroundColor: tones.warning.tint,

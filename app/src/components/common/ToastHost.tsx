@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { IconDisc } from './Icon';
 import { Row } from './Layout';
 import { TONE_ICONS } from './Notice';
+import { useIsCramped } from './useIsCramped';
 
 const SHORTEST_STAY_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
@@ -15,6 +16,7 @@ const SLIDE_DISTANCE = 120;
 export function ToastHost(): ReactElement | null {
   const toast = useOverlays((overlays) => overlays.toast);
   const { top } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const [translateY] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -34,7 +36,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View style={[styles.place, { top: top + space.sm, transform: [{ translateY }] }]}>
       <Row role="alert" style={styles.toast}>
-        <IconDisc name={TONE_ICONS[toast.tone]} tone={toast.tone} size={36} />
+        {!isCramped && <IconDisc name={TONE_ICONS[toast.tone]} tone={toast.tone} size={36} />}
         <AppText variant="label">{toast.message}</AppText>
       </Row>
     </Animated.View>

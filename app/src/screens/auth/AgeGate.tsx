@@ -83,6 +83,7 @@ export function AgeGate(): ReactElement {
         onChange={birthDate.set}
         error={birthDate.error}
       />
+      <Agreement />
       <Field label={t('auth.ageGate.pledgeTitle')}>
         <Checkbox
           label={t('auth.ageGate.pledge')}
@@ -90,7 +91,6 @@ export function AgeGate(): ReactElement {
           onChange={(checked) => pledge.set(checked ? PLEDGE_VERSION : undefined)}
           error={pledge.error}
         />
-        <Agreement />
       </Field>
       <TextField
         label={t('auth.ageGate.referralCode')}

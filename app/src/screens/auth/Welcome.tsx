@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThreeDegrees } from '../../components/auth/ThreeDegrees';
-import { AppText, Button, Icon, Row, Screen, Stack } from '../../components/common';
+import { AppText, Button, Icon, Row, Screen, Stack, useIsCramped } from '../../components/common';
 import { sizes, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -11,6 +11,12 @@ const SHORT_SCREEN = 700;
 export function Welcome(): ReactElement {
   const navigation = useAppNavigation();
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const isCramped = useIsCramped();
+  const picture = (
+    <View style={styles.picture}>
+      <ThreeDegrees />
+    </View>
+  );
   return (
     <Screen
       footer={
@@ -28,9 +34,7 @@ export function Welcome(): ReactElement {
       <AppText variant="strong" color="peach" center>
         {t('common.appName')}
       </AppText>
-      <View style={styles.picture}>
-        <ThreeDegrees />
-      </View>
+      {!isCramped && picture}
       <Stack gap="sm">
         <AppText role="heading" variant={isShort ? 'title' : 'display'} center>
           {t('auth.welcome.headline')}
@@ -39,6 +43,7 @@ export function Welcome(): ReactElement {
           {t('auth.welcome.lead')}
         </AppText>
       </Stack>
+      {isCramped && picture}
     </Screen>
   );
 }
