@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/common/CrashBoundary';
 import { DialogHost } from './src/components/common/DialogHost';
+import { LoadingState } from './src/components/common/States';
 import { ToastHost } from './src/components/common/ToastHost';
 import { colors, sizes } from './src/constants/theme';
 import { useIsReady } from './src/hooks/useAppServices';
@@ -13,13 +14,11 @@ import { Root } from './src/navigation/Root';
 import { readCache } from './src/services/api/readCache';
 import { savedReads } from './src/services/api/savedReads';
 
-function Shell(): ReactElement | null {
-  if (!useIsReady()) return null;
+function Shell(): ReactElement {
+  const isReady = useIsReady();
   return (
     <View role="main" style={styles.column}>
-      <CrashBoundary>
-        <Root />
-      </CrashBoundary>
+      <CrashBoundary>{isReady ? <Root /> : <LoadingState />}</CrashBoundary>
       <DialogHost />
       <ToastHost />
     </View>

@@ -24,6 +24,12 @@
       #root {
         display: flex;
       }
+      /* Shown while the app downloads. */
+      .opening {
+        margin: auto;
+        color: #fcd3aa;
+        font: 600 16px system-ui;
+      }
       :focus-visible {
         outline: 2px solid #fcd3aa;
         outline-offset: -2px;
@@ -37,6 +43,6 @@
   </head>
   <body>
     <noscript>Matchmaking Network needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p class="opening" role="status">Opening Matchmaking Network…</p></div>
   </body>
 </html>
