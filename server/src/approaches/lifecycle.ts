@@ -136,27 +136,23 @@ const expireBetween = statement<Opening & { now: Date }, never>(
 
 const insertApproach = prepared<Opening & Pick<Approach, 'answerA' | 'createdAt' | 'expiresAt'>, Approach>(
   'open_approach',
-  (
-    db,
-    {
-      kind,
-      profileA,
-      profileB,
-      carrierId,
-      vouched,
-      note,
-      hiddenFromA,
-      hiddenFromB,
-      answerA,
-      createdAt,
-      expiresAt,
-    },
-  ) =>
+  (db, given) =>
     db
       .insert(approaches)
       .values({
-        ...{ kind, profileA, profileB, carrierId, vouched, note, hiddenFromA, hiddenFromB },
-        ...{ state: 'pending', answerA, answerB: 'pending', createdAt, expiresAt },
+        kind: given.kind,
+        profileA: given.profileA,
+        profileB: given.profileB,
+        carrierId: given.carrierId,
+        vouched: given.vouched,
+        note: given.note,
+        hiddenFromA: given.hiddenFromA,
+        hiddenFromB: given.hiddenFromB,
+        state: 'pending',
+        answerA: given.answerA,
+        answerB: 'pending',
+        createdAt: given.createdAt,
+        expiresAt: given.expiresAt,
       })
       .returning(),
 );

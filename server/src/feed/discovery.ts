@@ -4,7 +4,6 @@ import type { Acting } from '../access/acting';
 import { examineSlots, type Sighting } from '../access/sight';
 import type { MemberWork } from '../members/member';
 import type { Proposal, Wish } from '../network/graph';
-import { FACETS } from '../network/wish';
 import { mapPage, pageFrom, readCursor } from '../platform/paging';
 import { invalid } from '../platform/refusal';
 import { whileQuerying } from '../platform/work';
@@ -21,12 +20,6 @@ export function wishOf(work: MemberWork, acting: Acting, query: FeedQuery): Wish
     throw invalid('ageMin', `The lowest age (${ageMin}) is above the highest (${ageMax}).`);
   }
   return { ...query, seeking: acting.seeking, today: work.today };
-}
-
-/** Call it before asking the policy who acts, so that the index works while the database does. */
-export function expectDiscovery({ services, member }: MemberWork, query: FeedQuery): void {
-  const goesFar = query.degree === undefined ? FACETS.some((facet) => query[facet]) : query.degree === 3;
-  if (member.hasSynced) services.network.expect(member.node, goesFar ? 3 : 2);
 }
 
 export interface Discovered extends Sighting {

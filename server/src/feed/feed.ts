@@ -3,7 +3,7 @@ import { actFor } from '../access/acting';
 import { cardOf, standingOf } from '../access/cards';
 import { belongsInFeed } from '../access/sight';
 import type { MemberWork } from '../members/member';
-import { discover, expectDiscovery, wishOf } from './discovery';
+import { discover, wishOf } from './discovery';
 
 export async function feedPage(
   work: MemberWork,
@@ -11,7 +11,7 @@ export async function feedPage(
   query: FeedQuery,
 ): Promise<Page<FeedCard>> {
   const { member } = work;
-  expectDiscovery(work, query);
+  if (member.hasSynced) work.services.network.expect(member.node, query);
   const acting = await actFor(work, profileId, 'browse');
   const wish = wishOf(work, acting, query);
   if (!member.hasSynced) return { items: [], nextCursor: null };

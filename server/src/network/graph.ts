@@ -55,6 +55,6 @@ export interface NetworkIndex {
    * A caller who has just read `NETWORK_VERSION` passes it, which usually spares a query.
    */
   current(db: Db, versionSeen?: number): Promise<Graph>;
-  /** A search to this depth is coming: starts on it while the caller waits for the database. */
-  expect(viewer: number, depth: 2 | 3): void;
+  /** A search is coming: starts on it while the caller waits for the database. */
+  expect(viewer: number, filters: FeedFilters): void;
 }

@@ -96,12 +96,12 @@ export async function loadNetworkIndex(database: Database): Promise<NetworkIndex
       if (versionSeen === copy.version) return copy.graph;
       return db === database.db ? together() : current(db);
     },
-    expect(viewer, depth) {
+    expect(viewer, filters) {
       // A busy server has other requests to work on, and the embedded database leaves no wait to fill.
       const { pool } = database;
       if (!pool || pool.totalCount - pool.idleCount > 1) return;
       // By then the caller's query has left. A change that the copy has yet to hear of only wastes the work.
-      setImmediate(() => copy.graph.prepare(viewer, depth));
+      setImmediate(() => copy.graph.prepare(viewer, filters));
     },
   };
 }

@@ -168,6 +168,40 @@ describe('the network in memory', () => {
     fc.assert(property, { seed: 2, numRuns: 500 });
   });
 
+  it('ranks the 3rd degree alike when members far apart share a bucket of the tally', () => {
+    const apart = (one: number) => (one % 3) + (Math.ceil(one / 3) << 15);
+    const property = fc.property(start, node, query, (first, viewer, { wish, count }) => {
+      const plain = new PlainNetwork();
+      first.members.forEach((made, at) =>
+        plain.members.set(apart(at + 1), { ...made, saved: new Set([...made.saved].map(apart)) }),
+      );
+      for (const made of first.profiles)
+        plain.profiles.set(made.slot, { ...made, holder: apart(made.holder) });
+      const asked = { viewer: apart(viewer), wish: { today, seeking: wish.seeking, degree: 3 }, count };
+      expect(allProposals(built(plain), asked)).toEqual(plain.feed(asked.viewer, asked.wish));
+    });
+    fc.assert(property, { seed: 3, numRuns: 100 });
+  });
+
+  it("estimates a hub's 3rd degree closely, and still counts the nearer two exactly", () => {
+    const size = 20_000;
+    const saved = fc.sample(
+      fc.array(fc.noBias(fc.integer({ min: 1, max: size })), { minLength: 4, maxLength: 4 }),
+      { seed: 4, numRuns: size },
+    );
+    const reachWith = (budget?: number) => {
+      const builder = new LinksBuilder(size);
+      saved.forEach((nodes, at) =>
+        builder.add(at + 1, ACTIVE, at === 0 ? saved.slice(0, 50).flat() : nodes, []),
+      );
+      return new MemoryGraph(builder.build(), new Listings(), budget).reachOf(1);
+    };
+    const [exact, estimated] = [reachWith(), reachWith(5_000)];
+    expect(estimated).toMatchObject({ first: exact.first, second: exact.second });
+    expect(estimated.third).not.toBe(exact.third);
+    expect(Math.abs(estimated.third / exact.third - 1)).toBeLessThan(0.03);
+  });
+
   it('cuts a link whose block came between the reading of its two ends', () => {
     const builder = new LinksBuilder(0);
     builder.add(1, ACTIVE, [], []);

@@ -36,8 +36,8 @@ export class Listings {
   #firstOfHolder: Int32Array = new Int32Array(0);
   /** `Sieve.holders`, for each gender and then for anyone. */
   #holders: Int32Array[] = seeking.options.map(() => new Int32Array(0));
-  /** By term id, the slots that have that term. Id 0 stands for none. */
-  readonly #slotsWith = [new SlotList()];
+  /** By term id and then by gender, the slots that have that term. Id 0 stands for none. */
+  readonly #slotsWith = [listsByGender()];
   readonly #termIds = new Map<string, number>();
   /** Spares folding each of a million spellings again. */
   readonly #idsBySpelling = FACETS.map(() => new Map<string, number>());
@@ -76,6 +76,7 @@ export class Listings {
 
     const at = slot * WIDTH;
     const birthDay = dayNumber(birthDate);
+    const oldGender = fields[at + GENDER]!;
     fields[at + HOLDER] = holder;
     fields[at + NEXT_OF_HOLDER] = this.firstOf(holder);
     this.#firstOfHolder[holder] = slot;
@@ -83,13 +84,10 @@ export class Listings {
     fields[at + VISIBLE_DEGREE] = visibleDegree;
     fields[at + BIRTH_DAY] = birthDay;
     this.#noteHolder(holder);
-    this.#setTerm(slot, BIRTH_YEAR, this.#idIn(this.#idsByYear, yearOf(birthDay)));
+    this.#setTerm(slot, BIRTH_YEAR, this.#idIn(this.#idsByYear, yearOf(birthDay)), oldGender);
     FACETS.forEach((facet, place) => {
-      this.#setTerm(
-        slot,
-        FIRST_FACET + place,
-        this.#idOfSpelling(facet, place, listing[5 + place] as string),
-      );
+      const id = this.#idOfSpelling(facet, place, listing[5 + place] as string);
+      this.#setTerm(slot, FIRST_FACET + place, id, oldGender);
     });
   }
 
@@ -109,9 +107,9 @@ export class Listings {
       );
       choices.push(years.map(([, id]) => id));
     }
-    const [shortlists] = choices
-      .map((ids) => ids.map((id) => this.#slotsWith[id]!.slots))
-      .sort((a, b) => slotsIn(a) - slotsIn(b));
+    const listsOf = (id: number): Int32Array[] =>
+      this.#slotsWith[id]!.flatMap(({ slots }, at) => (sought === ANYONE || sought === at ? [slots] : []));
+    const [shortlists] = choices.map((ids) => ids.flatMap(listsOf)).sort((a, b) => slotsIn(a) - slotsIn(b));
 
     const equal = sought === ANYONE ? terms : [{ field: GENDER, value: sought }, ...terms];
     return new Sieve(this.#fields, { equal, earliest, latest, shortlists }, this.#holders.at(sought)!);
@@ -145,11 +143,12 @@ export class Listings {
     }
   }
 
-  #setTerm(slot: number, field: number, id: number): void {
+  #setTerm(slot: number, field: number, id: number, oldGender: number): void {
     const oldId = this.#fields[slot * WIDTH + field]!;
-    if (oldId === id) return;
-    if (oldId !== 0) this.#slotsWith[oldId]!.remove(slot);
-    this.#slotsWith[id]!.add(slot);
+    const newGender = this.#fields[slot * WIDTH + GENDER]!;
+    if (oldId === id && oldGender === newGender) return;
+    if (oldId !== 0) this.#slotsWith[oldId]![oldGender]!.remove(slot);
+    this.#slotsWith[id]![newGender]!.add(slot);
     this.#fields[slot * WIDTH + field] = id;
   }
 
@@ -163,9 +162,13 @@ export class Listings {
 
   #idIn<Key>(ids: Map<Key, number>, key: Key): number {
     let id = ids.get(key);
-    if (id === undefined) ids.set(key, (id = this.#slotsWith.push(new SlotList()) - 1));
+    if (id === undefined) ids.set(key, (id = this.#slotsWith.push(listsByGender()) - 1));
     return id;
   }
+}
+
+function listsByGender(): SlotList[] {
+  return gender.options.map(() => new SlotList());
 }
 
 function yearOf(day: number): number {

@@ -1,5 +1,6 @@
-import type { Degree } from '@matchmaking/contract';
+import type { Degree, FeedFilters } from '@matchmaking/contract';
 import type { Graph, Proposal, ProposalQuery, Reach } from '../graph';
+import { FACETS } from '../wish';
 import type { Links } from './links';
 import type { Listing, Listings } from './listings';
 import { bitOf } from './node-set';
@@ -49,10 +50,11 @@ export class MemoryGraph implements Graph {
     for (const { rings } of this.#kept) rings.forget();
   }
 
-  /** Does the part of a search that no wish changes. */
-  prepare(viewer: number, depth: 2 | 3): void {
+  /** Does the part of a search that does not depend on whom the acting profile seeks. */
+  prepare(viewer: number, filters: FeedFilters): void {
     const shares = this.#around(viewer);
-    if (depth === 3) shares.listScoring();
+    if (FACETS.some((facet) => filters[facet])) shares.survey();
+    else if (filters.degree === 3) shares.listScoring();
     else shares.rings.widen();
   }
 

@@ -4,13 +4,15 @@ import type { Rings } from './rings';
 import type { Shares } from './shares';
 import { TIE_SHIFT } from './ties';
 
-/** What asking whether one member links to the second ring costs, beside following one link. */
-const ASKING_COST = 16;
+/** Enough for an estimate within about 1%. */
+const MEMBERS_ASKED = 16_000;
 
-function countByLinks({ near, links }: Rings, { rows }: Shares): number {
-  const { pool } = links;
+function countByLinks(shares: Shares): number {
+  shares.listAll();
+  const { rows, rings } = shares;
+  const { pool } = rings.links;
   const { starts, lengths } = rows;
-  const seen = near.slice();
+  const seen = rings.near.slice();
   let count = 0;
   for (let row = 0, fetched = 0; row < rows.count; row++) {
     if (row === fetched) fetched = rows.fetch(row);
@@ -33,12 +35,11 @@ function countByAsking(rings: Rings, stride: number): number {
 
 /** Past twice the ranking budget, a hub's third ring is estimated from an even sample of the members. */
 export function reachWithin(shares: Shares): Reach {
-  const { rings } = shares;
-  const budget = 2 * shares.budget;
-  const stride = Math.ceil((rings.links.size * ASKING_COST) / budget);
+  const { rings, budget } = shares;
+  const stride = Math.ceil(rings.links.size / MEMBERS_ASKED);
   return {
     first: rings.secondStart - rings.firstStart,
     second: rings.widen() - rings.secondStart,
-    third: shares.listAll() <= budget ? countByLinks(rings, shares) : countByAsking(rings, stride),
+    third: rings.linksFromSecond() <= 2 * budget ? countByLinks(shares) : countByAsking(rings, stride),
   };
 }

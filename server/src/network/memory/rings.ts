@@ -94,6 +94,15 @@ export class Rings {
     return this.#end;
   }
 
+  linksFromSecond(): number {
+    const end = this.widen();
+    const { nodeAt } = this;
+    const { linkCount } = this.links;
+    let count = 0;
+    for (let place = this.secondStart; place < end; place++) count += linkCount[nodeAt[place]!]!;
+    return count;
+  }
+
   /** For a member of `near`. */
   placeOf(node: number): number {
     const places = this.#places;

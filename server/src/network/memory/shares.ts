@@ -16,8 +16,9 @@ export class Shares {
   byRow: Int32Array = new Int32Array(0);
   /** A share up to this counts as 0. */
   #cut = 0;
-  #scoringLinks = 0;
-  /** The rings' `edition` for which the rows hold those who have a share. */
+  #leaving = 0;
+  // The rings' `edition` that was surveyed, and the one for which the rows hold those who have a share.
+  #surveyedFor = -1;
   #listedFor = -1;
 
   constructor(
@@ -27,7 +28,18 @@ export class Shares {
     this.rows = new Rows(rings.links);
   }
 
-  /** For a member of the second ring, after `listScoring`. */
+  /** Settles which shares count. Returns how many links leave the second ring. */
+  survey(): number {
+    const { rings } = this;
+    if (this.#surveyedFor === rings.edition) return this.#leaving;
+    this.#leaving = rings.linksFromSecond();
+    this.#surveyedFor = rings.edition;
+    if (this.#leaving > this.budget) this.listScoring();
+    else this.#cut = 0;
+    return this.#leaving;
+  }
+
+  /** For a member of the second ring, after `survey`. */
   of(node: number): number {
     const { rings } = this;
     const share = rings.strength[rings.placeOf(node)]! * rings.links.weight(node);
@@ -37,7 +49,7 @@ export class Shares {
   /** Lists those who have a share. Returns how many links leave them. */
   listScoring(): number {
     const { rings, rows } = this;
-    if (this.#listedFor === rings.edition) return this.#scoringLinks;
+    if (this.#listedFor === rings.edition) return rows.linkCount;
     const end = rings.widen();
     const { links, nodeAt, strength, secondStart } = rings;
     const nodes = rows.roomFor(end);
@@ -56,19 +68,19 @@ export class Shares {
     for (let row = 0; row < count; row++) shares[row]! *= links.weight(nodes[row]!, lengths[row]);
     this.#cut = 0;
     this.#listedFor = rings.edition;
-    return (this.#scoringLinks = linkCount > this.budget ? this.#dropSmallest(linkCount) : linkCount);
+    return linkCount > this.budget ? this.#dropSmallest(linkCount) : linkCount;
   }
 
-  /** Lists the whole second ring, with no shares. Returns how many links leave it. */
-  listAll(): number {
+  /** Lists the whole second ring, with no shares. */
+  listAll(): void {
     const { rings, rows } = this;
     const ring = rings.nodeAt.subarray(rings.secondStart, rings.widen());
     rows.roomFor(ring.length).set(ring);
     this.#listedFor = -1;
-    return rows.locate(ring.length);
+    rows.locate(ring.length);
   }
 
-  /** Gives each listed member their share, after `listScoring`. */
+  /** Gives each listed member their share, after `survey`. */
   fillIn(): void {
     const { nodes, count } = this.rows;
     for (let row = 0; row < count; row++) this.byRow[row] = this.of(nodes[row]!);

@@ -1,8 +1,10 @@
 import { grown } from './grow';
 
+const NONE = new Int32Array(0);
+
 /** Slots in no particular order, at half the size of a plain array and out of the garbage collector's way. */
 export class SlotList {
-  #slots: Int32Array = new Int32Array(0);
+  #slots: Int32Array = NONE;
   #count = 0;
 
   get slots(): Int32Array {

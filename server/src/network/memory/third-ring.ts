@@ -2,11 +2,10 @@ import { grown } from './grow';
 import type { Links } from './links';
 import { bitOf, setBit } from './node-set';
 import type { Podium } from './podium';
-import { Rows } from './rows';
+import { Rows, Steps } from './rows';
 import type { Shares } from './shares';
 import type { Sieve } from './sieve';
 import { Tally } from './tally';
-import { TIE_SHIFT } from './ties';
 
 /** What testing a listed profile, and fetching a member's links, cost beside following one link. */
 const SIEVE_COST = 10;
@@ -15,6 +14,7 @@ const ROW_COST = 20;
 /** Ranks the members three steps from a viewer, by the sum of the shares that reach them from the second ring. */
 export class ThirdRing {
   readonly #candidates: Rows;
+  readonly #stepsBack = new Steps();
   readonly #tally = new Tally();
   #sought: Int32Array = new Int32Array(0);
 
@@ -24,24 +24,21 @@ export class ThirdRing {
 
   rank(shares: Shares, podium: Podium, sieve: Sieve): void {
     const { rings } = shares;
-    const scoring = shares.listScoring();
-    const spreadCost = scoring + (rings.widen() - rings.secondStart) * ROW_COST;
+    const leaving = shares.survey();
+    const spreadCost = Math.min(leaving, shares.budget) + (rings.widen() - rings.secondStart) * ROW_COST;
     const few = sieve.few(spreadCost / SIEVE_COST);
     if (few && few.length * ROW_COST <= spreadCost && this.#listHolders(podium, few) <= spreadCost)
       return this.#offerByLinks(shares, podium, few, false);
 
     const sought = this.#soughtBeyond(rings.near, podium, sieve, few);
-    if (podium.ceiling > 0) {
-      this.#tally.spread(shares, scoring, sought);
-      this.#tally.offer(podium, podium.ceiling);
-    }
+    const scoring = shares.listScoring();
+    if (podium.ceiling > 0) this.#tally.offer(shares, sought, podium, podium.ceiling);
     if (podium.isFull) return;
 
-    const all = shares.listAll();
-    if (all - scoring > shares.budget) return this.#offerUnscoredInOrder(shares, podium, sieve);
+    if (leaving - scoring > shares.budget) return this.#offerUnscoredInOrder(shares, podium, sieve);
+    shares.listAll();
     shares.fillIn();
-    this.#tally.spread(shares, all, sought);
-    this.#tally.offer(podium, 0);
+    this.#tally.offer(shares, sought, podium, 0);
   }
 
   /** The set of those outside the rings who may hold a profile that passes. */
@@ -66,19 +63,15 @@ export class ThirdRing {
 
   /** Scores each candidate by their own links back to the second ring. */
   #offerByLinks(shares: Shares, podium: Podium, slots: Int32Array, onlyUnscored: boolean): void {
-    const { near, links } = shares.rings;
-    const { pool } = links;
-    const candidates = this.#candidates;
-    const { nodes, starts, lengths, count } = candidates;
-    for (let row = 0, fetched = 0; row < count; row++) {
-      if (row === fetched) fetched = candidates.fetch(row);
-      if (bitOf(near, nodes[row]!)) continue;
-      let score = -1;
-      for (let at = starts[row]!, stop = at + lengths[row]!; at < stop; at++) {
-        const node = pool[at]! >> TIE_SHIFT;
-        if (bitOf(near, node)) score = Math.max(score, 0) + shares.of(node);
-      }
-      if (onlyUnscored ? score === 0 : score >= 0) podium.offer(slots[row]!, score);
+    const { near } = shares.rings;
+    const { nodes, count } = this.#candidates;
+    this.#candidates.follow(near, this.#stepsBack);
+    const { targets, ends } = this.#stepsBack;
+    for (let row = 0, step = 0; row < count; step = ends[row++]!) {
+      if (step === ends[row] || bitOf(near, nodes[row]!)) continue;
+      let score = 0;
+      while (step < ends[row]!) score += shares.of(targets[step++]!);
+      if (score === 0 || !onlyUnscored) podium.offer(slots[row]!, score);
     }
   }
 
