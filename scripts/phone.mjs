@@ -10,7 +10,7 @@ for (const { address } of addresses)
   console.log(`On a phone on this network, open exp://${address}:8081 in Expo Go.`);
 
 // In development the app looks for its server on this port of the computer that runs Expo.
-const demo = spawn(process.execPath, ['dist/server/cli.js', 'demo'], {
+const demo = spawn('bin/matchmaking-network', ['demo'], {
   cwd: root,
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { ...process.env, HOST: '0.0.0.0', PORT: '3000' },

@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { Command } from 'commander';
 import { backUp, moveToPostgres, restore } from './commands/backup';
 import { demo, serve } from './commands/serve';
