@@ -48,9 +48,11 @@ const httpUrl = z.url({
   error: 'It must be an address that starts with http:// or https://.',
   abort: true,
 });
-const webAddress = httpUrl
-  .refine((url) => !new URL(url).username, 'It cannot have a user name before the host.')
-  .transform((url) => url.replace(/\/+$/, ''));
+const webAddress = httpUrl.refine(
+  (url) => !new URL(url).username,
+  'It cannot have a user name before the host.',
+);
+const baseAddress = webAddress.transform((url) => url.replace(/\/+$/, ''));
 const countryCode = z
   .string()
   .toUpperCase()
@@ -70,7 +72,7 @@ const variables = z.object({
     .union([z.ipv6(), z.hostname()], 'It must be an IP address or a host name, without a port.')
     .default('127.0.0.1'),
   PORT: count(0, 65_535).default(3000),
-  PUBLIC_URL: webAddress
+  PUBLIC_URL: baseAddress
     .refine((url) => new URL(url).href === `${new URL(url).origin}/`, 'It cannot have a path.')
     .optional(),
   TRUST_PROXY: list.pipe(z.array(proxy)).default([]),
@@ -85,7 +87,7 @@ const variables = z.object({
     .string()
     .regex(/^[0-9a-f]{64}$/i, 'It must be 64 hex digits.')
     .optional(),
-  S3_BUCKET_URL: webAddress.optional(),
+  S3_BUCKET_URL: baseAddress.optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
@@ -140,6 +142,12 @@ export function readSettings(environment: Environment): Settings {
   const given = parseVariables(environment);
   if (given.DATABASE_URL && !given.SECRET_KEY) {
     throw badSetting('SECRET_KEY', 'It is needed with DATABASE_URL. Make one with `openssl rand -hex 32`.');
+  }
+  if (given.PUBLIC_URL?.startsWith('https:') && given.TRUST_PROXY.length === 0) {
+    throw badSetting(
+      'TRUST_PROXY',
+      'It must name the proxy that serves PUBLIC_URL, or all members would share its limit on sign-in codes.',
+    );
   }
   return {
     demo: false,

@@ -5,7 +5,7 @@ import { staff } from '../../src/moderation/tables';
 import { useWorld } from '../support';
 import { Moderator } from './moderator';
 
-const world = useWorld({ PUBLIC_URL: 'https://matches.example' });
+const world = useWorld({ PUBLIC_URL: 'https://matches.example', TRUST_PROXY: 'loopback' });
 
 test('there is no staff account until one is made, and its password is not stored', async () => {
   const accounts = () => world.services.database.db.select().from(staff);

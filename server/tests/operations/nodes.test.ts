@@ -147,6 +147,20 @@ describe.runIf(programs.initdb)('two server processes on one PostgreSQL', () => 
   });
 });
 
+test.runIf(programs.initdb)('a flood that is spread over two processes meets one limit', async () => {
+  const settings = { ...(await ownPostgres()).settings, REQUESTS_PER_MEMBER_MINUTE: '50' };
+  const [one, two] = await Promise.all([serve(settings), serve(settings)]);
+  const [asha, bala] = [await Person.join(one, 'Asha'), await Person.join(one, 'Bala')];
+  const statuses = [];
+  for (let sent = 0; sent < 90; sent++)
+    statuses.push((await asha.at(sent % 2 ? one : two).attempt(api.me)).status);
+
+  // Each process may let through less than a tenth of the limit before it next reports.
+  expect(new Set(statuses.slice(0, 50))).toEqual(new Set([200]));
+  expect(new Set(statuses.slice(58))).toEqual(new Set([429]));
+  expect((await bala.attempt(api.me)).status).toBe(200);
+});
+
 test.runIf(programs.initdb)('a process leaves the sweeps alone while another is at them', async () => {
   const { settings } = await ownPostgres();
   const services = await nodeHere(settings);

@@ -1,8 +1,10 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { Route, TokenScope } from '@matchmaking/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Session } from '../../auth/sessions';
 import { forbidden, signedOut, tryLater } from '../refusal';
 import type { Services } from '../services';
+import { limitRequests } from './request-limit';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -12,7 +14,6 @@ declare module 'fastify' {
 
 /** A mobile carrier puts many people behind one address. */
 const MEMBERS_PER_ADDRESS = 10;
-const CALLERS_REMEMBERED = 50_000;
 
 const WRONG_SCOPE: Record<TokenScope, string> = {
   signup: 'Finish signing up first.',
@@ -26,13 +27,15 @@ type Admit = (route: Route, request: FastifyRequest, reply: FastifyReply) => Pro
 export function createAdmission(app: FastifyInstance, services: Services): Admit {
   app.decorateRequest('tokenSession');
   const perMember = services.settings.requestsPerMemberMinute;
-  const window = { timeWindow: 60_000, cache: CALLERS_REMEMBERED };
-  const countByAddress = app.createRateLimit({ ...window, max: perMember * MEMBERS_PER_ADDRESS });
-  const countByMember = app.createRateLimit({
-    ...window,
-    max: perMember,
-    keyGenerator: ({ tokenSession }) => tokenSession?.member?.id ?? tokenSession?.id ?? '',
-  });
+  const countByAddress = limitRequests(app, services, perMember * MEMBERS_PER_ADDRESS, ({ ip }) =>
+    normalizeIP(ip),
+  );
+  const countByMember = limitRequests(
+    app,
+    services,
+    perMember,
+    ({ tokenSession }) => tokenSession?.member?.id ?? tokenSession?.id ?? '',
+  );
 
   return async ({ access = 'member' }, request, reply) => {
     const token =
@@ -40,9 +43,9 @@ export function createAdmission(app: FastifyInstance, services: Services): Admit
     const session = token ? await authenticate(services, token) : undefined;
     request.tokenSession = session;
 
-    const count = await (session ? countByMember : countByAddress)(request);
-    if (!count.isAllowed && count.isExceeded) {
-      reply.header('retry-after', count.ttlInSeconds);
+    const waitSeconds = await (session ? countByMember : countByAddress)(request);
+    if (waitSeconds !== undefined) {
+      reply.header('retry-after', waitSeconds);
       throw tryLater('too_many_requests', 'That is too many requests. Wait a minute, then try again.');
     }
 
