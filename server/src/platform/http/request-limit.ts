@@ -3,8 +3,8 @@ import { spend } from '../allowance';
 import type { Services } from '../services';
 import { transact } from '../work';
 
-const MINUTE_MS = 60_000;
 const CALLERS_REMEMBERED = 50_000;
+const PER_MINUTE = { timeWindow: 60_000, cache: CALLERS_REMEMBERED };
 const INSTALMENTS = 10;
 
 /** Counts a request. Returns how many seconds its caller must wait, if they are past their limit. */
@@ -22,12 +22,7 @@ export function limitRequests(
 ): Count {
   const amount = Math.ceil(limit / INSTALMENTS);
   const overdrawn = new Set<string>();
-  const countHere = app.createRateLimit({
-    max: limit,
-    timeWindow: MINUTE_MS,
-    cache: CALLERS_REMEMBERED,
-    keyGenerator: callerOf,
-  });
+  const countHere = app.createRateLimit({ ...PER_MINUTE, max: limit, keyGenerator: callerOf });
 
   async function report(caller: string, msLeft: number): Promise<void> {
     const bucket = `requests by ${caller}`;
