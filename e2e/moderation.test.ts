@@ -67,9 +67,23 @@ test('a report goes through the console to a suspension, and back to reinstateme
   await page.getByRole('heading', { name: 'Sign in' }).waitFor();
 });
 
-test('a gift card is stocked from a phone, and a refused paste is kept to be put right', async () => {
-  const visit = await signInToConsole({ width: 360, height: 900 });
+test('from a phone, dismissing asks first, and a refused paste of codes is kept to be put right', async () => {
+  const { him, her } = await chatting(world);
+  await her.call(api.report, { body: { profileId: him.profileId, reason: 'fake' } });
+  const visit = await signInToConsole({ width: 320, height: 900 });
   const { page } = visit;
+  await link(visit, 'Fake profile').click();
+  await page.getByText('Dismiss the report…').click();
+  await page.getByText('The report cannot be reopened.').waitFor();
+  await press(visit, 'Dismiss the report');
+  await link(visit, 'Back to the queue').click();
+  await link(visit, 'Settled').click();
+  expect((await link(visit, 'Fake profile').boundingBox())!.height).toBeGreaterThanOrEqual(44);
+  await visit.screenshot('console-settled');
+  await page.goto('/moderation/nowhere');
+  await visit.screenshot('console-failure');
+  await link(visit, 'Go to the reports').click();
+
   await link(visit, 'Gift cards').click();
   await page.getByLabel('Brand').fill('Kagaz Books');
   await page.getByLabel('Value in rupees').fill('500');
@@ -83,7 +97,7 @@ test('a gift card is stocked from a phone, and a refused paste is kept to be put
   expect(await page.getByRole('alert').textContent()).toBe('Line 4 repeats line 2. Nothing was added.');
   expect(await codes.inputValue()).toBe('\nKB-1\nKB-2\nKB-1');
   await visit.screenshot('console-gift-cards');
-  expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(360);
+  expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(320);
 
   await codes.fill('KB-1\nKB-2');
   await press(visit, 'Add the codes');

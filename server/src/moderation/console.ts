@@ -62,6 +62,10 @@ const staffOnly: FastifyPluginCallback<{ services: Services }> = (app, { service
     await signOutStaff(reading(services), tokenIn(request));
     return reply.clearCookie(SESSION_COOKIE, { path: CONSOLE }).redirect(`${CONSOLE}/sign-in`, 303);
   });
+  // Left to the web app's own catch-all, a mistyped address would be answered in JSON.
+  app.get('/*', () => {
+    throw notFound();
+  });
   done();
 };
 

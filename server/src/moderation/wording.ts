@@ -31,6 +31,14 @@ const CAUSES: Record<NonNullable<Report['cause']>, string> = {
     'One of the holders in this broker’s match confirmed another match recently. The broker’s redemptions wait until you decide.',
 };
 
+const DISMISSALS: Record<NonNullable<Report['cause']> | 'byMember', string> = {
+  byMember: 'Nothing happens to the member.',
+  underage_subject: 'The profile can then be published again.',
+  birth_date_mismatch: 'Whoever has the number can then try the birth date again.',
+  broker_holds_side: 'The broker keeps the points.',
+  repeated_match: 'The broker keeps the points.',
+};
+
 const DEEDS: Record<AuditEntry['action'], string> = {
   dismiss: 'Dismissed the report',
   remove_profile: 'Removed the profile',
@@ -56,6 +64,7 @@ export function wordingAt({ now, today }: Work): object {
   return {
     reason: ({ cause, reason }: Report) => REASONS[cause ?? reason],
     cause: ({ cause }: Report) => cause && CAUSES[cause],
+    dismissal: ({ cause }: Report) => `${DISMISSALS[cause ?? 'byMember']} The report cannot be reopened.`,
     deed: (action: AuditEntry['action']) => DEEDS[action],
     name: (name: string | null) => name || 'Erased member',
     time: (instant: Date) => TIME_IN_INDIA.format(instant),

@@ -42,6 +42,15 @@ describe('the queue', () => {
     }
   });
 
+  test('offers to correct a member’s birth date only when it is their own age that was reported', async () => {
+    const { him, her } = await chatting(world);
+    const ownAge = await report(her, him, { reason: 'underage' });
+    await him.publish('male', { relation: 'sibling', subjectHash: world.person().hash, subjectAgreed: true });
+    const brothersAge = await report(her, him, { reason: 'underage' });
+    expect((await moderator.open(ownAge)).html).toContain('Correct the birth date');
+    expect((await moderator.open(brothersAge)).html).not.toMatch(/Correct the birth date|Delete the account/);
+  });
+
   test('shows a profile’s photos only once it is reported', async () => {
     const { him, her } = await chatting(world);
     const photo = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } })

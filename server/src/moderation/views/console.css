@@ -39,6 +39,13 @@ h2 {
 a {
   color: var(--teal);
 }
+/* A target for a thumb, which takes no more room in its line than its text. */
+:is(p, dd, td) > a {
+  display: inline-block;
+  min-width: 2.75rem;
+  margin: -0.625rem 0;
+  padding: 0.625rem 0;
+}
 :focus-visible {
   outline: 2px solid var(--peach);
   outline-offset: 2px;
@@ -275,8 +282,36 @@ details form {
   color: var(--soft);
 }
 
-/* A phone has no room for columns: each row becomes a list of labelled lines. */
 @media (max-width: 40rem) {
+  header,
+  main {
+    padding: 0.75rem 1rem;
+  }
+  .brand span {
+    display: block;
+    margin: 0;
+  }
+  header form span {
+    display: none;
+  }
+  header nav {
+    order: 1;
+    width: 100%;
+    justify-content: space-between;
+    gap: 0;
+  }
+  header nav a {
+    padding-inline: 0.25rem;
+  }
+  header :is(.brand, a, button) {
+    font-size: 0.875rem;
+    line-height: 1.5rem;
+  }
+  h1 {
+    font-size: 1.5rem;
+  }
+
+  /* There is no room for columns: each row becomes a list of labelled lines. */
   thead {
     display: none;
   }
@@ -299,11 +334,8 @@ details form {
     border: 0;
   }
   td::before {
-    flex: 0 0 6.5rem;
+    flex: 0 0 5rem;
     color: var(--faint);
     content: attr(data-label);
-  }
-  td a {
-    padding: 0.625rem 0;
   }
 }
