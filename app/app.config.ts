@@ -18,7 +18,13 @@ const config: ExpoConfig = {
     // A backup would carry the session token off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLACK },
-    blockedPermissions: ['android.permission.WRITE_CONTACTS', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these for features that the app does not use. The photo picker needs none.
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-IN', themeColor: BLACK },
   plugins: [

@@ -1,4 +1,5 @@
 import type { Breadcrumb, ErrorEvent } from '@sentry/react-native';
+import Constants from 'expo-constants';
 import { settings } from '../config/settings';
 
 // Loaded on demand, so that the web app does not download Sentry when no DSN is set.
@@ -34,7 +35,9 @@ export const scrubbing = {
 export function startCrashReports(): void {
   if (!settings.sentryDsn) return;
   sentry = import('@sentry/react-native');
-  void sentry.then(({ init }) => init({ dsn: settings.sentryDsn, ...scrubbing }));
+  // On a phone, Sentry would ask its native half for the version, and that is off.
+  const release = `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`;
+  void sentry.then(({ init }) => init({ dsn: settings.sentryDsn, release, ...scrubbing }));
 }
 
 export function reportCrash(error: unknown): void {
