@@ -94,6 +94,10 @@ test('a son claims the profile that his mother made, and keeps her as his helper
   await button(his, /Made a profile for you/).waitFor();
   await his.screenshot('claim-waiting');
   await button(his, /Made a profile for you/).click();
+  await button(his, /Read the profile/).click();
+  await shownText(his, 'Cooks on Sundays').waitFor();
+  await his.screenshot('claim-profile');
+  await button(his, 'Back').click();
   await button(his, 'Claim this profile').click();
   await shownText(his, 'Choose whether they keep helping.').waitFor();
   await his.screenshot('claim-review');
@@ -109,6 +113,7 @@ test('when the birth dates differ, the profile is not shown, and its creator con
   const [his, hers] = [await stage.signInAs(son), await stage.signInAs(mother)];
   await button(his, /Made a profile for you/).click();
   await shownText(his, 'The birth dates differ').waitFor();
+  expect(await button(his, /Read the profile/).count()).toBe(0);
   await his.screenshot('claim-mismatch');
   await claimKeepingCreator(his);
   await button(his, /Has to confirm your claim/).waitFor();
@@ -138,7 +143,9 @@ test('a creator who refuses a claim is told that the number was wrong, and its o
   expect(await typed('Occupation')).toBe('Teacher');
   expect(await typed('Their mobile number')).toBe('');
 
+  await stranger.publish('male');
   await button(his, /Made a profile for you/).click();
+  await shownText(his, 'You already have a profile').waitFor();
   await button(his, 'Remove this profile').click();
   await answerDialog(his, 'Remove it');
   await shownText(his, 'The profile was removed.').waitFor();

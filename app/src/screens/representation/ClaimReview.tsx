@@ -1,12 +1,15 @@
 import type { ClaimRow } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
-import { AppText, Button, Notice, RadioCards, Screen } from '../../components/common';
+import { AppText, Button, Notice, RadioCards, Screen, Stack } from '../../components/common';
+import { isOwnProfile } from '../../components/profiles/profileRole';
+import { MadeProfile, MadeProfileRow } from '../../components/representation/MadeProfile';
 import { Asker, NoLongerWaiting } from '../../components/representation/ReviewParts';
 import { describeClaim } from '../../components/representation/WaitingConsent';
+import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useClaimAnswers, type ClaimAnswers } from '../../hooks/useClaimAnswers';
 import { useClaims } from '../../hooks/useWaitingConsent';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 
 interface ReviewProps {
   claim: ClaimRow;
@@ -42,11 +45,30 @@ function CreatorChoice({
   );
 }
 
+function OwnProfileInTheWay(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const own = useActiveProfile().query.data?.items.find(isOwnProfile);
+  if (!own) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('representation.claim.hasOwn')}
+      action={{
+        label: t('settings.more.editOwnProfile'),
+        onPress: () => navigation.navigate('ProfileEditor', { profileId: own.id }),
+      }}
+    />
+  );
+}
+
 function SubjectReview({ claim, answers }: ReviewProps): ReactElement {
   const { person, stage, displayName: profile } = claim;
   const { name } = person;
   const [keepsCreator, setKeepsCreator] = useState<boolean>();
   const [hasTried, setTried] = useState(false);
+  const [isReading, setReading] = useState(false);
+  if (isReading) return <MadeProfile profileId={claim.profileId} onBack={() => setReading(false)} />;
+
   const isOffered = stage === 'offered';
   const unanswered = hasTried && keepsCreator === undefined ? t('representation.claim.keepError') : undefined;
   return (
@@ -69,7 +91,10 @@ function SubjectReview({ claim, answers }: ReviewProps): ReactElement {
     >
       <Asker person={person} about={describeClaim(claim)} hasCard />
       {profile ? (
-        <AppText>{t('representation.claim.named', { profile })}</AppText>
+        <Stack>
+          <MadeProfileRow profileId={claim.profileId} name={profile} onOpen={() => setReading(true)} />
+          <AppText>{t('representation.claim.hidden')}</AppText>
+        </Stack>
       ) : (
         <Notice
           tone="warning"
@@ -79,6 +104,7 @@ function SubjectReview({ claim, answers }: ReviewProps): ReactElement {
       )}
       {isOffered && (
         <>
+          <OwnProfileInTheWay />
           <AppText variant="small" color="secondary">
             {t('representation.claim.effect')}
           </AppText>
