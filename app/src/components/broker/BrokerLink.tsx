@@ -1,7 +1,7 @@
 import type { Person } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes, space } from '../../constants/theme';
+import { largestScale, sizes, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText, Icon, Tappable, type IconName } from '../common';
@@ -13,6 +13,8 @@ interface BrokerLinkProps {
   /** In place of "Vouched by …". */
   label?: string;
   icon?: IconName;
+  /** It never scrolls away, so its text grows less. */
+  pinned?: boolean;
 }
 
 export function BrokerLink({
@@ -20,6 +22,7 @@ export function BrokerLink({
   viaProfileId,
   label = t('broker.vouchedBy', { name: broker.name }),
   icon = 'shield-checkmark',
+  pinned,
 }: BrokerLinkProps): ReactElement {
   const navigation = useAppNavigation();
   return (
@@ -28,7 +31,7 @@ export function BrokerLink({
       style={styles.link}
     >
       <Icon name={icon} tone="peach" />
-      <AppText variant="label" tone="peach">
+      <AppText variant="label" tone="peach" maxFontSizeMultiplier={pinned ? largestScale.bar : undefined}>
         {label}
       </AppText>
       <Icon name="chevron-forward" tone="peach" size={sizes.iconSmall} />

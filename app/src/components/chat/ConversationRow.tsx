@@ -10,12 +10,16 @@ import { AppText, Card, Chip, CountBadge, Row, Stack, useIsCramped } from '../co
 import { ChatAvatar } from './ChatAvatar';
 import { chatName, onBehalfOf, timeOrDay } from './chatText';
 
-function usePreview({ id, state, mine, lastMessage }: Conversation): { text: string; tone?: Tone } {
+function usePreview({ id, state, mine, lastMessage, continuesEarlier }: Conversation): {
+  text: string;
+  tone?: Tone;
+} {
   const draft = useDraft(id).trim();
   const unsent = useQueuedMessages(id).find(({ status }) => status !== 'sending');
   if (unsent) return { text: t('chat.chats.notSent', { body: unsent.body }), tone: 'error' };
   if (draft && state === 'active') return { text: t('chat.chats.draft', { body: draft }), tone: 'peach' };
-  if (!lastMessage) return { text: t(state === 'active' ? 'chat.chats.noMessages' : 'chat.closed') };
+  if (!lastMessage && state === 'closed') return { text: t('chat.closed') };
+  if (!lastMessage) return { text: t(continuesEarlier ? 'chat.chats.carriedOn' : 'chat.chats.noMessages') };
   const { body, senderProfileId } = lastMessage;
   return { text: senderProfileId === mine.profileId ? t('chat.chats.fromMe', { body }) : body };
 }

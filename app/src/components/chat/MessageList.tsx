@@ -7,6 +7,7 @@ import type { PagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { AppText, Button, LoadingState, Notice, Stack } from '../common';
 import { Bubble } from './Bubble';
+import { chatName, writtenByFamily } from './chatText';
 import { threadLines } from './threadLines';
 
 interface MessageListProps {
@@ -41,7 +42,8 @@ function ThreadStart({ conversation, history }: MessageListProps): ReactElement 
     return <Button variant="quiet" label={t('chat.earlier')} onPress={history.fetchNextPage} />;
   if (conversation.continuesEarlier) return <Notice icon="swap-horizontal" message={t('chat.continues')} />;
   if (conversation.state === 'closed') return null;
-  return <Aside text={t('chat.opening')} />;
+  const opening = writtenByFamily(conversation) ? 'chat.openingWithFamily' : 'chat.opening';
+  return <Aside text={t(opening, { name: chatName(conversation) })} />;
 }
 
 export function MessageList({ conversation, history }: MessageListProps): ReactElement {

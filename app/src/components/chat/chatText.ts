@@ -23,6 +23,11 @@ export function chatName({ other }: Conversation): string {
   return other ? counterpartName(other) : t('chat.closedName');
 }
 
+/** Says so when the other side's messages are written by someone else on their behalf. */
+export function writtenByFamily({ other }: Conversation): string | undefined {
+  return other?.veiled === false && other.managedByFamily ? t('profiles.managedByFamily') : undefined;
+}
+
 /** Names the profile that the member writes for, unless it is their own. */
 export function onBehalfOf({ mine }: Conversation): string | undefined {
   return mine.isSelf || !mine.firstName ? undefined : t('chat.forProfile', { name: mine.firstName });

@@ -2,19 +2,19 @@ import { api, type Conversation } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { BrokerLink } from '../../components/broker/BrokerLink';
 import { ChatAvatar } from '../../components/chat/ChatAvatar';
-import { chatName, onBehalfOf } from '../../components/chat/chatText';
+import { chatName, onBehalfOf, writtenByFamily } from '../../components/chat/chatText';
+import { ClosedNotice } from '../../components/chat/ClosedNotice';
 import { Composer } from '../../components/chat/Composer';
 import { MatchBar } from '../../components/chat/MatchBar';
 import { MessageList } from '../../components/chat/MessageList';
 import { ThreadSafety } from '../../components/chat/ThreadSafety';
-import { AppText, ErrorState, LoadingState, Notice, Screen, Stack, Tappable } from '../../components/common';
+import { ErrorState, LoadingState, Screen, Stack, Tappable, useIsCramped } from '../../components/common';
 import { sizes } from '../../constants/theme';
 import { useConversation, useReadReceipt } from '../../hooks/useConversations';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useDraft } from '../../store/chatDrafts';
 
 function ProfileLink({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useAppNavigation();
@@ -33,20 +33,6 @@ function ProfileLink({ conversation }: { conversation: Conversation }): ReactEle
   );
 }
 
-function ClosedNotice({ conversationId }: { conversationId: string }): ReactElement {
-  const draft = useDraft(conversationId).trim();
-  return (
-    <>
-      {draft ? (
-        <AppText selectable variant="small" color="muted" numberOfLines={4}>
-          {t('chat.closedDraft', { body: draft })}
-        </AppText>
-      ) : null}
-      <Notice tone="neutral" icon="lock-closed-outline" message={t('chat.closed')} />
-    </>
-  );
-}
-
 function Thread({
   conversation,
   fetchedAt,
@@ -61,25 +47,34 @@ function Thread({
   const isActive = state === 'active';
   // A small phone has no room for the pinned rows and the keyboard at once.
   const isTyping = useIsKeyboardOpen();
+  const isCramped = useIsCramped();
   useReadReceipt(conversation, theirNewest, fetchedAt);
 
   return (
     <Screen
       scroll={false}
       title={chatName(conversation)}
-      subtitle={onBehalfOf(conversation)}
+      subtitle={[writtenByFamily(conversation), onBehalfOf(conversation)].filter(Boolean).join(' · ')}
       leading={<ProfileLink conversation={conversation} />}
-      actions={theirProfileId && <ThreadSafety conversation={conversation} profileId={theirProfileId} />}
+      actions={
+        <>
+          {/* A cramped header drops what leads it, and this is the only way to the profile. */}
+          {isCramped && other && <ProfileLink conversation={conversation} />}
+          {theirProfileId && <ThreadSafety conversation={conversation} profileId={theirProfileId} />}
+        </>
+      }
       pinned={
         !isTyping &&
         (broker !== null || isActive) && (
           <Stack gap="xs">
             {isActive && <MatchBar conversation={conversation} />}
-            {broker && <BrokerLink broker={broker} viaProfileId={isActive ? mine.profileId : undefined} />}
+            {broker && (
+              <BrokerLink pinned broker={broker} viaProfileId={isActive ? mine.profileId : undefined} />
+            )}
           </Stack>
         )
       }
-      footer={isActive ? <Composer conversationId={id} /> : <ClosedNotice conversationId={id} />}
+      footer={isActive ? <Composer conversationId={id} /> : <ClosedNotice conversation={conversation} />}
     >
       <MessageList conversation={conversation} history={history} />
     </Screen>
