@@ -4,8 +4,9 @@ import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import { celebrate } from '../../services/haptics';
 import { confirm, toast } from '../../store/overlays';
-import { AppText, Button, Card, EmptyState, PagedList, Row, Stack } from '../common';
+import { AppText, Button, Card, EmptyState, PagedList } from '../common';
 import { REDEMPTION_TONES } from './Redemptions';
+import { RewardRow } from './RewardRow';
 import { giftCardName, grouped, pointsText } from './rewardText';
 import { useRewardsList } from './useRewardsList';
 
@@ -45,28 +46,31 @@ export function Catalogue({ header, available, onRedeemed }: CatalogueProps): Re
     const isRedeeming = redeem.isPending && card.id === chosenId;
     return (
       <Card>
-        <Row>
-          <Stack grow gap="none">
-            <AppText variant="strong">{giftCardName(card)}</AppText>
-            <AppText variant="small" tone="teal">
-              {pointsText(card.pointsCost)}
+        <RewardRow
+          icon="gift"
+          tone="teal"
+          title={giftCardName(card)}
+          trailing={
+            <Button
+              variant="secondary"
+              compact
+              label={t('rewards.cards.redeem')}
+              spokenLabel={t('rewards.cards.redeemNamed', { card: giftCardName(card) })}
+              loading={isRedeeming}
+              disabled={!isRedeeming && (shortfall > 0 || redeem.isPending)}
+              onPress={() => askToRedeem(card)}
+            />
+          }
+        >
+          <AppText variant="small" tone="teal">
+            {pointsText(card.pointsCost)}
+          </AppText>
+          {shortfall > 0 && (
+            <AppText variant="small" color="muted">
+              {t('rewards.cards.short', { points: grouped(shortfall) })}
             </AppText>
-            {shortfall > 0 && (
-              <AppText variant="small" color="muted">
-                {t('rewards.cards.short', { points: grouped(shortfall) })}
-              </AppText>
-            )}
-          </Stack>
-          <Button
-            variant="secondary"
-            compact
-            label={t('rewards.cards.redeem')}
-            spokenLabel={t('rewards.cards.redeemNamed', { card: giftCardName(card) })}
-            loading={isRedeeming}
-            disabled={!isRedeeming && (shortfall > 0 || redeem.isPending)}
-            onPress={() => askToRedeem(card)}
-          />
-        </Row>
+          )}
+        </RewardRow>
       </Card>
     );
   };

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, gradients, radius, space } from '../../constants/theme';
+import { colors, gradients, largestScale, radius, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { AppText, Stack } from '../common';
 
@@ -33,7 +33,7 @@ export function InviteCard({ code, link, ref }: InviteCardProps): ReactElement {
           variant="title"
           color="peach"
           center
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={largestScale.display}
           style={styles.code}
         >
           {code}

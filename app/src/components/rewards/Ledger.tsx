@@ -2,9 +2,17 @@ import { api, type LedgerEntry } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { AppText, Card, EmptyState, PagedList, Row, Stack } from '../common';
+import { AppText, Card, EmptyState, PagedList } from '../common';
+import { RewardRow } from './RewardRow';
 import { dateOf, signed } from './rewardText';
 import { useRewardsList } from './useRewardsList';
+
+const ICONS = {
+  referral: 'person-add',
+  match_success: 'heart',
+  redemption: 'gift',
+  reversal: 'arrow-undo',
+} as const;
 
 function LedgerRow({
   entry: { kind, delta, createdAt, pendingUntil },
@@ -15,24 +23,24 @@ function LedgerRow({
   const gainTone = pendingUntil ? 'warning' : 'success';
   return (
     <Card>
-      <Row>
-        <Stack grow gap="none">
-          <AppText variant="strong">
-            {t(`rewards.ledger.kind.${kind === 'reversal' && isGain ? 'refund' : kind}`)}
+      <RewardRow
+        icon={ICONS[kind]}
+        title={t(`rewards.ledger.kind.${kind === 'reversal' && isGain ? 'refund' : kind}`)}
+        trailing={
+          <AppText variant="heading" tone={isGain ? gainTone : 'neutral'}>
+            {signed(delta)}
           </AppText>
-          <AppText variant="small" color="muted">
-            {dateOf(createdAt)}
-          </AppText>
-          {pendingUntil && isGain ? (
-            <AppText variant="small" tone="warning">
-              {t('rewards.ledger.pendingUntil', { date: dateOf(pendingUntil) })}
-            </AppText>
-          ) : null}
-        </Stack>
-        <AppText variant="heading" tone={isGain ? gainTone : 'neutral'}>
-          {signed(delta)}
+        }
+      >
+        <AppText variant="small" color="muted">
+          {dateOf(createdAt)}
         </AppText>
-      </Row>
+        {pendingUntil && isGain ? (
+          <AppText variant="small" tone="warning">
+            {t('rewards.ledger.pendingUntil', { date: dateOf(pendingUntil) })}
+          </AppText>
+        ) : null}
+      </RewardRow>
     </Card>
   );
 }

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { copyText } from '../../services/sharing';
-import { AppText, Card, Chip, EmptyState, IconButton, PagedList, Row, Stack } from '../common';
+import { AppText, Card, Chip, EmptyState, IconButton, PagedList, Row } from '../common';
+import { RewardRow } from './RewardRow';
 import { dateOf, giftCardName, pointsText } from './rewardText';
 import { useRewardsList } from './useRewardsList';
 
@@ -18,15 +19,18 @@ function RedemptionCard({
   const card = giftCardName(giftCard);
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack grow gap="none">
-          <AppText variant="strong">{card}</AppText>
-          <AppText variant="small" color="muted">
-            {`${pointsText(giftCard.pointsCost)} · ${dateOf(createdAt)}`}
-          </AppText>
-        </Stack>
-        <Chip tone={REDEMPTION_TONES[state]} label={t(`rewards.redemptions.state.${state}`)} />
-      </Row>
+      <RewardRow
+        icon="ticket"
+        title={card}
+        trailing={<Chip tone={REDEMPTION_TONES[state]} label={t(`rewards.redemptions.state.${state}`)} />}
+      >
+        <AppText variant="small" color="muted">
+          {pointsText(giftCard.pointsCost)}
+        </AppText>
+        <AppText variant="small" color="muted">
+          {dateOf(createdAt)}
+        </AppText>
+      </RewardRow>
       {code ? (
         <Row justify="space-between" style={styles.code}>
           <AppText selectable variant="strong" color="peach">

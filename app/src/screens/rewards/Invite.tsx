@@ -6,7 +6,6 @@ import {
   Card,
   Chip,
   PagedList,
-  Row,
   Screen,
   Section,
   Stack,
@@ -14,6 +13,7 @@ import {
 } from '../../components/common';
 import { InviteActions } from '../../components/rewards/InviteActions';
 import { InviteContactSheet } from '../../components/rewards/InviteContactSheet';
+import { RewardRow } from '../../components/rewards/RewardRow';
 import { dateOf } from '../../components/rewards/rewardText';
 import { usePagedRead, useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
@@ -23,17 +23,20 @@ function InvitedContact({ invite: { id, state, createdAt } }: { invite: InviteRe
   const name = useSavedNames()[id] ?? t('rewards.invite.unnamed');
   return (
     <Card>
-      <Row>
-        <Stack grow gap="none">
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
-          <AppText variant="small" color="muted">
-            {dateOf(createdAt)}
-          </AppText>
-        </Stack>
-        <Chip tone={state === 'joined' ? 'success' : 'neutral'} label={t(`rewards.invite.state.${state}`)} />
-      </Row>
+      <RewardRow
+        icon="person"
+        title={name}
+        trailing={
+          <Chip
+            tone={state === 'joined' ? 'success' : 'neutral'}
+            label={t(`rewards.invite.state.${state}`)}
+          />
+        }
+      >
+        <AppText variant="small" color="muted">
+          {dateOf(createdAt)}
+        </AppText>
+      </RewardRow>
     </Card>
   );
 }
