@@ -220,8 +220,8 @@ test('a broker who holds both profiles is told why, and offered an invite instea
   await desk.screenshot('composer-same-holder');
 });
 
-test('clients are paged and searched, on a small phone too', async () => {
-  const { devika } = await circle();
+test('clients are paged and searched, for both sides of an introduction, on a small phone too', async () => {
+  const { devika, bharat } = await circle();
   for (let client = 10; client < 40; client++) {
     const subject = { subjectHash: world.person().hash, subjectAgreed: true };
     const displayName = `Venkatalakshmi Subramaniam ${client}`;
@@ -242,6 +242,16 @@ test('clients are paged and searched, on a small phone too', async () => {
   await desk.page.getByRole('textbox', { name: 'Search by name or city' }).fill('  asha ');
   await button(desk, 'Introduce Asha Kulkarni').waitFor();
   await eventually(async () => (await button(desk, /^Introduce /).count()) === 1);
+
+  await devika.represent(bharat);
+  await button(desk, 'Introduce Asha Kulkarni').click();
+  await openTab(desk, 'Other clients');
+  await desk.page.getByRole('textbox', { name: 'Search by name or city' }).fill('rao');
+  await button(desk, /^Bharat Rao/).click();
+  await button(desk, /^Asha Kulkarni, 28/).waitFor();
+  await vouchTick(desk).click();
+  await button(desk, 'Send').click();
+  await eventually(async () => (await bharat.inbox('introductions')).length === 1);
 });
 
 test('switching broker mode off says what it closes, and switching on brings the dashboard back', async () => {

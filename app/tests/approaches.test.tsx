@@ -1,12 +1,15 @@
 import { api } from '@matchmaking/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { BackHandler, Platform } from 'react-native';
 import { BrokerSwitches } from '../src/components/broker/BrokerSwitches';
 import { interleave } from '../src/hooks/useInbox';
 import { Interests } from '../src/screens/approaches/Interests';
 import { SendInterest } from '../src/screens/approaches/SendInterest';
 import { BrokerCard } from '../src/screens/broker/BrokerCard';
+import { IntroductionComposer } from '../src/screens/broker/IntroductionComposer';
 import { flushOutbox } from '../src/services/outbox/delivery';
+import { askToSignOut } from '../src/services/signOut';
 import { renderScreen, signInAs } from './support/renderApp';
 import { server } from './support/standInServer';
 
@@ -88,10 +91,60 @@ test('an answer given offline takes the place of the buttons until it is sent', 
   await press('Accept Ravi');
 
   await screen.findByRole('button', { name: 'Not sent – retry' });
+  expect(screen.getByText('Accept Ravi')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Decline Ravi' })).toBeNull();
 });
 
-test("a broker's interest for a client cannot be sent without the tick, and carries it", async () => {
+test("a broker's empty inbox does not claim that the client received nothing", async () => {
+  server.answer(
+    api.myProfiles,
+    page({ ...ownProfile, role: 'broker', actsAsBroker: true, consent: 'approved' }),
+  );
+  server.answer(api.inbox, page());
+  renderScreen(Interests);
+
+  await screen.findByText('You see only what you carry for Meera Iyer.');
+  expect(screen.queryByText('No interests received yet')).toBeNull();
+});
+
+test("Android's back button goes back one step of an introduction at a time", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const goBack = () =>
+    Platform.OS === 'android' ? act(async () => listen.mock.lastCall[1]()) : press('Back');
+  const standing = { representationId: 'r', waitingRequests: 0, openApproaches: 0 };
+  server.answer(api.brokerClients, page({ ...ownProfile, ...standing, age: 28, city: 'Pune' }));
+  server.answer(api.suggestions, page({ ...interest.other, sameHolder: false }));
+  renderScreen(IntroductionComposer);
+  await press(/Meera Iyer/);
+  await press(/Ravi, 30/);
+  expect(screen.getByText(/^Step 3/)).toBeTruthy();
+
+  await goBack();
+  expect(screen.getByText(/^Step 2/)).toBeTruthy();
+  await goBack();
+  expect(screen.getByText(/^Step 1/)).toBeTruthy();
+});
+
+test("a broker opened from a daughter's chat is disabled for her, whichever profile is active", async () => {
+  const daughter = {
+    ...ownProfile,
+    id: 'hers',
+    displayName: 'Isha',
+    relation: 'daughter',
+    consent: 'managed',
+  };
+  server.answer(api.myProfiles, page(ownProfile, daughter));
+  server.answer(api.disableBroker);
+  renderScreen(BrokerCard, { ...devika, viaProfileId: 'hers' });
+  fireEvent.press(await screen.findByRole('switch'));
+  await press('Disable');
+
+  expect(server.requestsTo(api.disableBroker)).toMatchObject([
+    { url: '/profiles/hers/disabled-brokers/devika' },
+  ]);
+});
+
+test("a broker's interest for a client needs the tick, and its note is not lost when it is refused", async () => {
   server.answer(
     api.myProfiles,
     page({ ...ownProfile, role: 'broker', actsAsBroker: true, consent: 'approved' }),
@@ -126,6 +179,9 @@ test("a broker's interest for a client cannot be sent without the tick, and carr
   await screen.findByText('This member has turned off introductions from you.');
   expect(server.requestsTo(api.sendInterest)[0].body).toMatchObject({ vouched: true, note: 'A good family' });
   expect(screen.getByDisplayValue('A good family')).toBeTruthy();
+
+  act(() => void askToSignOut());
+  expect(screen.getByText('Sign out and lose what is unsent?')).toBeTruthy();
 });
 
 test('the confirmation counts what disabling will end, and cancelling sends nothing', async () => {

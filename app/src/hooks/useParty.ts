@@ -6,6 +6,8 @@ import { useRead } from './useRead';
 export interface Party {
   profileId: string;
   firstName: string;
+  /** Known for clients, of whom a broker may have many with one first name. */
+  fullName?: string;
   age: number;
   city: string;
   photoId: string | null;
@@ -23,7 +25,7 @@ export function partyOf(
   { id, displayName, age, city }: { id: string; displayName: string; age: number; city: string },
   photoId: string | null,
 ): Party {
-  return { profileId: id, firstName: firstNameOf(displayName), age, city, photoId };
+  return { profileId: id, firstName: firstNameOf(displayName), fullName: displayName, age, city, photoId };
 }
 
 /** A side that starts as the profile with `givenId`, if that can be read, until the broker chooses another. */

@@ -1,5 +1,6 @@
 import { api } from '@matchmaking/contract';
 import { t } from '../i18n';
+import { useNotes } from '../store/approachNotes';
 import { useChatDrafts } from '../store/chatDrafts';
 import { confirm } from '../store/overlays';
 import { forgetAccount } from '../store/session';
@@ -14,7 +15,8 @@ export function signOut(): void {
 
 /** Signs out, asking first when that would discard something that was never sent. */
 export async function askToSignOut(): Promise<void> {
-  const drafts = Object.values(useChatDrafts.getState().drafts).filter((draft) => draft.trim());
+  const typed = { ...useChatDrafts.getState().drafts, ...useNotes.getState().notes };
+  const drafts = Object.values(typed).filter((draft) => draft.trim());
   const count = drafts.length + useOutbox.getState().entries.filter(isUnsent).length;
   const isSure =
     count === 0 ||

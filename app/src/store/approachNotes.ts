@@ -1,6 +1,6 @@
 import { accountStore } from './deviceStore';
 
-const useNotes = accountStore<{ notes: Record<string, string> }>('approach-notes', { notes: {} });
+export const useNotes = accountStore<{ notes: Record<string, string> }>('approach-notes', { notes: {} });
 
 /** An unsent note, kept on the device under `key` so that leaving its screen loses nothing. */
 export function useDraftNote(key: string): [note: string, setNote: (note: string) => void] {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { BrokerLink } from '../broker/BrokerLink';
-import { Button, Card } from '../common';
+import { AppText, Button, Card } from '../common';
 import { CounterpartRow } from '../profiles/CounterpartRow';
 import { SafetyButton, type OpenSafety } from '../safety/SafetyButton';
 import { AcceptButton, DeclineButton, Moves, WithdrawButton } from './MoveButtons';
@@ -32,7 +32,13 @@ function OtherSide({ other, highlight, onSafety }: OtherSideProps): ReactElement
       highlight={other.veiled ? t('approaches.veiled') : highlight}
       onPress={other.veiled ? undefined : () => navigation.navigate('ProfileDetail', { profileId })}
       trailing={<SafetyButton target={{ profileId }} name={nameInSentence(other)} onOpen={onSafety} />}
-    />
+    >
+      {!other.veiled && other.managedByFamily && (
+        <AppText variant="small" color="muted">
+          {t('profiles.managedByFamily')}
+        </AppText>
+      )}
+    </CounterpartRow>
   );
 }
 

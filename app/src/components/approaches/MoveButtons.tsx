@@ -10,12 +10,19 @@ import {
   withdrawApproach,
   type Answerable,
 } from '../../services/approachMoves';
-import { Button, Row, SendStatus } from '../common';
+import { AppText, Button, Row, SendStatus, Stack } from '../common';
 
 /** A row of buttons for an approach or request, which gives way to the move that is being sent. */
 export function Moves({ id, children }: { id: string; children: ReactNode }): ReactElement {
   const queued = useQueuedWrites(MOVE_ROUTES).find(({ input }) => input.params.id === id);
-  if (queued) return <SendStatus entry={queued} />;
+  if (queued) {
+    return (
+      <Stack gap="sm">
+        {queued.status === 'waiting' && <AppText variant="label">{queued.label}</AppText>}
+        <SendStatus entry={queued} />
+      </Stack>
+    );
+  }
   return (
     <Row wrap gap="sm">
       {children}

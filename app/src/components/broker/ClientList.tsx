@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, type Tone } from '../../constants/theme';
 import { useIsHidden } from '../../hooks/useOutboxEntries';
+import { partyOf, type Party } from '../../hooks/useParty';
 import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -88,10 +89,11 @@ export function ClientChoice({
   onChoose,
 }: {
   client: ClientRow;
-  onChoose: () => void;
+  onChoose: (party: Party) => void;
 }): ReactElement {
+  const choose = (): void => onChoose(partyOf(client, client.photoId));
   return (
-    <Card onPress={canBeIntroduced(client) ? onChoose : undefined}>
+    <Card onPress={canBeIntroduced(client) ? choose : undefined}>
       <ClientLines client={client} />
       {!canBeIntroduced(client) && (
         <Row>
@@ -104,10 +106,11 @@ export function ClientChoice({
 
 interface ClientListProps {
   search: string;
+  exceptId?: string;
   renderClient: (client: ClientRow) => ReactElement;
 }
 
-export function ClientList({ search, renderClient }: ClientListProps): ReactElement {
+export function ClientList({ search, exceptId, renderClient }: ClientListProps): ReactElement {
   const navigation = useAppNavigation();
   const isHidden = useIsHidden();
   const clients = usePagedRead(
@@ -119,9 +122,9 @@ export function ClientList({ search, renderClient }: ClientListProps): ReactElem
   return (
     <PagedList
       query={clients}
-      items={clients.items.filter(({ id }) => !isHidden(id))}
+      items={clients.items.filter(({ id }) => id !== exceptId && !isHidden(id))}
       keyOf={({ id }) => id}
-      caption={t('broker.clients.caption')}
+      caption={search ? undefined : t('broker.clients.caption')}
       renderItem={renderClient}
       empty={
         <EmptyState

@@ -12,7 +12,8 @@ interface DisableSwitchProps {
 
 export function DisableSwitch({ profile, broker, ties }: DisableSwitchProps): ReactElement {
   const { isDisabled, isWaitingToSend, change } = useBrokerSwitch(profile, broker, ties);
-  const state = isDisabled ? 'isOff' : 'isOn';
+  const whileEnabled = ties?.represents === 'helper' ? 'isHelping' : 'isOn';
+  const state = isDisabled ? 'isOff' : whileEnabled;
   return (
     <SwitchRow
       title={t('broker.disable.switch', { name: broker.name })}

@@ -1,12 +1,14 @@
 import { api, type FeedFilters, type Suggestion } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIsHidden } from '../../hooks/useOutboxEntries';
 import type { Party } from '../../hooks/useParty';
 import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
-import { Card, EmptyState, IconButton, PagedList, Screen, SegmentedTabs } from '../common';
+import { Card, EmptyState, IconButton, PagedList, Screen, SearchField, SegmentedTabs } from '../common';
 import { CounterpartRow } from '../profiles/CounterpartRow';
 import { FilterSheet } from '../profiles/FilterSheet';
+import { ClientChoice, ClientList } from './ClientList';
 import { useOpenAsBroker } from './PairSide';
 
 const SOURCES = ['network', 'clients'] as const;
@@ -50,59 +52,88 @@ interface TargetStepProps {
   onBack?: () => void;
 }
 
-export function TargetStep({ client, search, onSearch, onChoose, onBack }: TargetStepProps): ReactElement {
+function Suggestions({ client, search, onSearch, onChoose }: TargetStepProps): ReactElement {
   const { source, filters } = search;
   const name = client.firstName;
   const isHidden = useIsHidden();
-  const [isFiltering, setFiltering] = useState(false);
   const suggestions = usePagedRead(api.suggestions, {
     params: { id: client.profileId },
     query: { ...filters, source },
   });
-  const filterCount = Object.keys(filters).length;
+  const isFiltered = Object.keys(filters).length > 0;
   const clearFilters = {
     label: t('broker.composer.clearFilters'),
     onPress: () => onSearch({ source, filters: {} }),
   };
   return (
+    <PagedList
+      query={suggestions}
+      items={suggestions.items.filter(({ profileId }) => !isHidden(profileId))}
+      keyOf={({ profileId }) => profileId}
+      caption={t('broker.composer.caption', { name })}
+      renderItem={(suggestion) => (
+        <SuggestionCard suggestion={suggestion} onChoose={() => onChoose(suggestion)} />
+      )}
+      empty={
+        <EmptyState
+          icon="search-outline"
+          title={t('broker.composer.emptyTitle')}
+          message={t(`broker.composer.empty.${isFiltered ? 'filtered' : source}`, { name })}
+          action={isFiltered ? clearFilters : undefined}
+        />
+      }
+    />
+  );
+}
+
+export function TargetStep(props: TargetStepProps): ReactElement {
+  const { client, search, onSearch, onChoose, onBack } = props;
+  const { source, filters } = search;
+  const [isFiltering, setFiltering] = useState(false);
+  const [typedName, setTypedName] = useState('');
+  const isByName = source === 'clients' && typedName !== '';
+  const show = (next: typeof source): void => {
+    if (next !== source) setTypedName('');
+    onSearch({ source: next, filters });
+  };
+  useAndroidBack(onBack);
+
+  return (
     <Screen
       title={t('broker.composer.title')}
-      subtitle={t('broker.composer.chooseTarget', { name })}
+      subtitle={t('broker.composer.chooseTarget', { name: client.firstName })}
       onBack={onBack}
       scroll={false}
       actions={
-        <IconButton
-          icon="options-outline"
-          label={t('broker.composer.filters')}
-          count={filterCount}
-          onPress={() => setFiltering(true)}
-        />
+        !isByName && (
+          <IconButton
+            icon="options-outline"
+            label={t('broker.composer.filters')}
+            count={Object.keys(filters).length}
+            onPress={() => setFiltering(true)}
+          />
+        )
       }
       pinned={
-        <SegmentedTabs
-          tabs={SOURCES.map((value) => ({ value, label: t(`broker.composer.sources.${value}`) }))}
-          value={source}
-          onChange={(next) => onSearch({ source: next, filters })}
-        />
+        <>
+          <SegmentedTabs
+            tabs={SOURCES.map((value) => ({ value, label: t(`broker.composer.sources.${value}`) }))}
+            value={source}
+            onChange={show}
+          />
+          {source === 'clients' && <SearchField label={t('broker.clients.search')} onSearch={setTypedName} />}
+        </>
       }
     >
-      <PagedList
-        query={suggestions}
-        items={suggestions.items.filter(({ profileId }) => !isHidden(profileId))}
-        keyOf={({ profileId }) => profileId}
-        caption={t('broker.composer.caption', { name })}
-        renderItem={(suggestion) => (
-          <SuggestionCard suggestion={suggestion} onChoose={() => onChoose(suggestion)} />
-        )}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t('broker.composer.emptyTitle')}
-            message={t(`broker.composer.empty.${filterCount > 0 ? 'filtered' : source}`, { name })}
-            action={filterCount > 0 ? clearFilters : undefined}
-          />
-        }
-      />
+      {isByName ? (
+        <ClientList
+          search={typedName}
+          exceptId={client.profileId}
+          renderClient={(other) => <ClientChoice client={other} onChoose={onChoose} />}
+        />
+      ) : (
+        <Suggestions {...props} />
+      )}
       <FilterSheet
         visible={isFiltering}
         onClose={() => setFiltering(false)}

@@ -1,17 +1,18 @@
 import { api } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useNotedWrite } from '../../hooks/useNotedWrite';
 import type { Party } from '../../hooks/useParty';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useShareInvite } from '../../services/sharing';
 import { Allowance, NoteField, VouchTick } from '../approaches/SendingParts';
-import { Button, Card, Notice, PersonRow, Screen } from '../common';
+import { Button, Card, IconButton, Notice, PersonRow, Screen } from '../common';
 import { PairLink, useOpenAsBroker } from './PairSide';
 
 function ChosenParty({ party, onChange }: { party: Party; onChange: () => void }): ReactElement {
   const open = useOpenAsBroker();
-  const { profileId, firstName: name, age, city, photoId } = party;
+  const { profileId, firstName, fullName: name = firstName, age, city, photoId } = party;
   return (
     <PersonRow
       name={name}
@@ -20,11 +21,11 @@ function ChosenParty({ party, onChange }: { party: Party; onChange: () => void }
       caption={city}
       onPress={() => open(profileId)}
       trailing={
-        <Button
-          variant="quiet"
-          compact
-          label={t('broker.composer.change')}
-          spokenLabel={t('broker.composer.changeName', { name })}
+        <IconButton
+          plain
+          tone="teal"
+          icon="swap-horizontal"
+          label={t('broker.composer.changeName', { name: firstName })}
           onPress={onChange}
         />
       }
@@ -54,6 +55,7 @@ export function VouchStep({
   const { note, send, isSending, refusal } = useNotedWrite(api.introduce, Object.values(pair).join(' '));
   const names = { first: client.firstName, second: target.firstName };
   const holdsBoth = target.sameHolder || refusal?.reply?.code === 'same_holder';
+  useAndroidBack(onBack);
 
   const introduce = async (): Promise<void> => {
     const isOnItsWay = await send((text) => ({ body: { ...pair, note: text, vouched } }), {

@@ -7,7 +7,9 @@ import {
   QueryState,
   Screen,
   SegmentedTabs,
+  Stack,
   UnsentWrites,
+  useIsCramped,
 } from '../../components/common';
 import { ActingForStrip } from '../../components/profiles/ActingForStrip';
 import { useSharedSafetySheet } from '../../components/safety/SafetyButton';
@@ -31,6 +33,32 @@ function captionOf({ role, displayName: name }: MyProfile, tab: InboxTab): strin
   return t(`approaches.interests.caption.${role === 'helper' ? 'holderAnswers' : tab}`, { name });
 }
 
+function EmptyInbox({ profile, tab }: Omit<InboxProps, 'onTab'>): ReactElement {
+  const navigation = useAppNavigation();
+  // A broker's empty list says nothing of what the client has received.
+  if (profile.role === 'broker') {
+    return (
+      <EmptyState
+        icon={ICONS[tab]}
+        title={t('approaches.interests.empty.carried')}
+        message={captionOf(profile, tab)}
+        action={{ label: t('broker.desk.title'), onPress: () => navigation.navigate('BrokerDesk') }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={ICONS[tab]}
+      title={t(`approaches.interests.empty.${tab}.title`)}
+      message={t(`approaches.interests.empty.${tab}.message`)}
+      action={{
+        label: t('approaches.interests.empty.action'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+      }}
+    />
+  );
+}
+
 interface InboxProps {
   profile: MyProfile;
   tab: InboxTab;
@@ -38,7 +66,8 @@ interface InboxProps {
 }
 
 function Inbox({ profile, tab, onTab }: InboxProps): ReactElement {
-  const navigation = useAppNavigation();
+  // With very large text, the strip scrolls away with the rows to leave them room.
+  const isCramped = useIsCramped();
   const { entries, counts, query } = useInbox(profile.id, tab);
   const hasUnsent = useQueuedWrites(SENDS).some(({ status }) => status !== 'sent');
   const [onSafety, safetySheet] = useSharedSafetySheet();
@@ -49,7 +78,7 @@ function Inbox({ profile, tab, onTab }: InboxProps): ReactElement {
       scroll={false}
       pinned={
         <>
-          <ActingForStrip />
+          {!isCramped && <ActingForStrip />}
           <SegmentedTabs tabs={tabs} value={tab} onChange={onTab} />
         </>
       }
@@ -60,7 +89,14 @@ function Inbox({ profile, tab, onTab }: InboxProps): ReactElement {
         items={entries}
         keyOf={({ id }) => id}
         caption={captionOf(profile, tab)}
-        header={hasUnsent ? <UnsentWrites routes={SENDS} /> : null}
+        header={
+          isCramped || hasUnsent ? (
+            <Stack>
+              {isCramped && <ActingForStrip />}
+              <UnsentWrites routes={SENDS} />
+            </Stack>
+          ) : null
+        }
         renderItem={(row) =>
           'kind' in row ? (
             <ApproachCard row={row} acting={profile} onSafety={onSafety} />
@@ -68,17 +104,7 @@ function Inbox({ profile, tab, onTab }: InboxProps): ReactElement {
             <SentRequestCard row={row} acting={profile} onSafety={onSafety} />
           )
         }
-        empty={
-          <EmptyState
-            icon={ICONS[tab]}
-            title={t(`approaches.interests.empty.${tab}.title`)}
-            message={t(`approaches.interests.empty.${tab}.message`)}
-            action={{
-              label: t('approaches.interests.empty.action'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
-            }}
-          />
-        }
+        empty={<EmptyInbox profile={profile} tab={tab} />}
       />
       {safetySheet}
     </Screen>

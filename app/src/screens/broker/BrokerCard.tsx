@@ -89,7 +89,11 @@ export function BrokerCard({ route }: ScreenProps<'BrokerCard'>): ReactElement {
   const { userId, viaProfileId } = route.params;
   const card = useRead(api.brokerCard, { params: { userId }, query: { via: viaProfileId } });
   const isMe = useRead(api.me).data?.userId === userId;
-  const { profile, can } = useActiveProfile();
+  const active = useActiveProfile();
+  // A parent's chats are for several profiles, and the one that led here need not be the active one.
+  const profile =
+    active.query.data?.items.find(({ id, role }) => id === viaProfileId && role === 'holder') ??
+    active.profile;
   const name = card.data?.name ?? route.params.name;
   const broker = name && !isMe ? { userId, name } : undefined;
   return (
@@ -111,7 +115,7 @@ export function BrokerCard({ route }: ScreenProps<'BrokerCard'>): ReactElement {
       ) : (
         <QueryState query={card}>{(data) => <TrackRecord card={data} isMe={isMe} />}</QueryState>
       )}
-      {broker && profile && can('govern') && <Disabling profile={profile} broker={broker} />}
+      {broker && profile?.powers.includes('govern') && <Disabling profile={profile} broker={broker} />}
       {broker && <Safety broker={broker} />}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { ClientChoice, ClientList } from '../../components/broker/ClientList';
 import { TargetStep, type TargetSearch } from '../../components/broker/TargetStep';
 import { VouchStep } from '../../components/broker/VouchStep';
 import { LoadingState, Screen, SearchField } from '../../components/common';
-import { partyOf, useParty, type Party } from '../../hooks/useParty';
+import { useParty, type Party } from '../../hooks/useParty';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -18,9 +18,7 @@ function ClientStep({ onChoose }: { onChoose: (client: Party) => void }): ReactE
     >
       <ClientList
         search={search}
-        renderClient={(client) => (
-          <ClientChoice client={client} onChoose={() => onChoose(partyOf(client, client.photoId))} />
-        )}
+        renderClient={(client) => <ClientChoice client={client} onChoose={onChoose} />}
       />
     </Screen>
   );
