@@ -21,7 +21,10 @@ export const profileBindings: Binding[] = [
   bindCall(api.addPhoto, async (call, { params }) => {
     const file = call.request.isMultipart() ? await call.request.file() : undefined;
     if (!file) throw invalid('photo', 'Choose a photo to upload.');
-    return withStoredPhoto(call.services.photos, await file.toBuffer(), (photoId) =>
+    const upload = await file.toBuffer();
+    // `toBuffer` misses a cut that falls between two chunks.
+    if (file.file.truncated) throw new call.request.server.multipartErrors.RequestFileTooLargeError();
+    return withStoredPhoto(call.services.photos, upload, (photoId) =>
       asMember(call, (work) => attachPhoto(work, params.id, photoId)),
     );
   }),

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { api, LIMITS } from '@matchmaking/contract';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { Person } from '../support/person';
 import { embeddedSettings, serve } from './rig';
 
@@ -9,10 +9,15 @@ const GROWTH_CAP_MB = 400;
 
 test('gigabytes of oversized input are refused under a cap on memory', async () => {
   const server = await serve(embeddedSettings());
+  // Making the database leaves garbage that would hide any growth.
+  await server.stop();
+  await server.start();
   const asha = await Person.join(server, 'Asha', 'female');
   const residentMb = () => Number(execFileSync('ps', ['-o', 'rss=', '-p', String(server.pid)])) / 1024;
   const before = residentMb();
   let peak = before;
+  const watch = setInterval(() => (peak = Math.max(peak, residentMb())), 250);
+  onTestFinished(() => clearInterval(watch));
 
   const params = { id: asha.profileId };
   const create = { width: 16_000, height: 16_000, channels: 3, background: 'white' } as const;
@@ -31,7 +36,6 @@ test('gigabytes of oversized input are refused under a cap on memory', async () 
     // The server may hang up on a sender who keeps sending.
     const replies = await Promise.allSettled(sends.flatMap((send) => Array.from({ length: 10 }, send)));
     for (const reply of replies) if (reply.status === 'fulfilled') statuses.add(reply.value.status);
-    peak = Math.max(peak, residentMb());
   }
   console.log(`Resident memory grew by ${Math.round(peak - before)} MB`);
   expect([...statuses].filter((status) => status !== 429)).toEqual([413]);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { api, LIMITS, type Route } from '@matchmaking/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { useWorld, type Person } from '../support';
@@ -106,6 +107,22 @@ describe('input', () => {
     const photo = Buffer.alloc(LIMITS.photoBytes + 1);
     const { status, body } = await asha.attempt(api.addPhoto, { params: { id: asha.profileId }, photo });
     expect([status, body.message]).toEqual([413, expect.stringContaining('15 MB')]);
+  });
+
+  test('so is one whose upload pauses exactly at the limit', async () => {
+    async function* body() {
+      yield Buffer.from('--b\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\n');
+      yield Buffer.alloc(LIMITS.photoBytes);
+      await sleep(500);
+      yield Buffer.from('the rest of the photo\r\n--b--\r\n');
+    }
+    const { status } = await fetch(`${world.url}/profiles/${asha.profileId}/photos`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${asha.token}`, 'content-type': 'multipart/form-data; boundary=b' },
+      body: body(),
+      duplex: 'half',
+    });
+    expect(status).toBe(413);
   });
 
   test.each([
