@@ -68,7 +68,8 @@ test('acceptance 9: a block during a chat closes the thread, and takes each out 
   await his.page.getByText("You hadn't sent: Half a sentence").waitFor();
   await his.screenshot('chat-closed');
 
-  await button(hers.page, 'Report this member').click();
+  await button(hers.page, 'Report or block').click();
+  await button(hers.page, /^Report this member/).click();
   await hers.page.getByRole('radio', { name: 'Harassment' }).click();
   await hers.screenshot('chat-report-sheet');
   await button(hers.page, 'Send report').click();

@@ -80,21 +80,30 @@ test('declining and withdrawing each ask first, and the other side sees the resu
   expect((await chetan.inbox()).map(({ state }) => state)).toEqual(['withdrawn']);
 });
 
-test('a sender can be blocked from their row, which leaves the inbox at once', async () => {
+test('a sender can be blocked from their row even after withdrawing and hiding, and it leaves the inbox at once', async () => {
   const bharat = await world.join('Bharat', 'male');
   const sender = await pictured(world, 'Venkatalakshmi Subramaniam', 'female', {
     city: 'Thiruvananthapuram',
     occupation: 'Senior research officer in marine biology',
   });
   await sender.sync(bharat);
-  await sendInterest(sender, bharat, 'Our grandmothers were at school together, and mine still talks of it.');
+  const { id } = await sendInterest(
+    sender,
+    bharat,
+    'Our grandmothers were at school together, and mine still talks of it.',
+  );
   const his = await stage.signInAs(bharat, SMALL_PHONE);
   await openTab(his, 'Interests');
   await button(his, 'Accept Venkatalakshmi').waitFor();
   await his.screenshot('interests-small');
 
-  await button(his, 'Report or block Venkatalakshmi').click();
-  await button(his, /^Block Venkatalakshmi/).click();
+  await button(his, 'Report or block Venkatalakshmi').waitFor();
+  await sender.call(api.updatePrivacy, { params: { id: sender.profileId }, body: { visibleDegree: 0 } });
+  await sender.call(api.withdrawInterest, { params: { id } });
+  await button(his, 'Report or block this member').waitFor();
+  await his.screenshot('interests-sender-gone');
+  await button(his, 'Report or block this member').click();
+  await button(his, /^Block this member/).click();
   await answerDialog(his, 'Block');
   await shownText(his, 'No interests received yet').waitFor();
 });

@@ -45,6 +45,7 @@ const interest = {
   broker: null,
   helper: null,
   myAnswer: 'pending',
+  otherProfileId: 'other',
   otherAccepted: false,
   createdAt: new Date().toISOString(),
   expiresAt: new Date(Date.now() + 3_600_000).toISOString(),

@@ -27,6 +27,7 @@ test('a message that arrives while the app is in the background is read only on 
     mine: { profileId: 'me', firstName: 'Meera', isSelf: true },
     other: { veiled: true, profileId: 'ravi', age: 30, city: 'Pune' },
     broker: null,
+    otherProfileId: null,
     continuesEarlier: false,
     match: { mine: false, theirs: false, matchedAt: null },
     lastMessage: null,

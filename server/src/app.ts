@@ -21,7 +21,6 @@ import { profileBindings } from './profiles/routes';
 import { representationBindings } from './representation/routes';
 import { invitePage } from './rewards/invite-page';
 import { rewardBindings } from './rewards/routes';
-import { blockBindings } from './safety/block-routes';
 import { safetyBindings } from './safety/routes';
 
 const BODY_BYTES = 128 * 1024;
@@ -40,7 +39,6 @@ export const bindings: Binding[] = [
   ...brokerBindings,
   ...chatBindings,
   ...rewardBindings,
-  ...blockBindings,
   ...safetyBindings,
 ];
 

@@ -39,6 +39,8 @@ const inboxRow = z.object({
   kind: approachKind,
   state: approachState,
   other: counterpart,
+  /** For reporting or blocking someone who can no longer be seen. */
+  otherProfileId: z.string(),
   note: z.string().nullable(),
   /** The broker who vouches for it. */
   broker: person.nullable(),

@@ -21,6 +21,8 @@ const conversation = z.object({
   /** The member's own side. */
   mine: z.object({ profileId: z.string(), firstName: z.string(), isSelf: z.boolean() }),
   other: counterpart,
+  /** For reporting or blocking someone who can no longer be seen. Null once they are erased. */
+  otherProfileId: z.string().nullable(),
   broker: person.nullable(),
   /** A subject took over their profile, and this thread carries on an earlier one. */
   continuesEarlier: z.boolean(),

@@ -15,6 +15,8 @@ const representationRow = z.object({
   delegate: person,
   /** Null until approved; and for the delegate, once it has ended. */
   profile: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+  /** The delegate holds the profile too, and so cannot end this. */
+  heldByDelegate: z.boolean(),
   createdAt: instant,
 });
 export type RepresentationRow = z.output<typeof representationRow>;

@@ -42,6 +42,8 @@ const newReport = z
     text: paragraphs('A report', LIMITS.reportLength).optional(),
     /** Attaches this conversation's latest messages for the moderator. */
     conversationId: id.optional(),
+    /** Attaches the note of this interest or introduction. */
+    approachId: id.optional(),
   })
   .refine(
     ({ profileId, userId }) => countGiven(profileId, userId) === 1,

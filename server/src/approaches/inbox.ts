@@ -96,6 +96,7 @@ function present(work: MemberWork, acting: Acting, listed: Listed, other: Sighti
     kind: approach.kind,
     state,
     other: counterpartOf(work, other),
+    otherProfileId: side === 'A' ? approach.profileB : approach.profileA,
     // A note can name the person whom a veil hides.
     note: isOwnNote || other?.sight === 'full' ? approach.note : null,
     broker: approach.vouched ? carrier : null,

@@ -93,6 +93,7 @@ async function findConversations(
         isSelf: held?.relation === 'self',
       },
       other: cardOf(theirs.profileId),
+      otherProfileId: theirs.profileId,
       broker: thread.broker,
       continuesEarlier: thread.continuesEarlier,
       match: {

@@ -9,7 +9,7 @@ import { notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { profiles, type ProfileRow } from '../profiles/tables';
 import { pointsEntries, type PointsEntry } from '../rewards/tables';
-import { reportEvidence, reports, type Report } from '../safety/reports/tables';
+import { reportEvidence, reports, type Report } from '../safety/tables';
 
 export interface ReportLine extends Report {
   memberName: string | null;

@@ -13,7 +13,7 @@ import { profiles } from '../profiles/tables';
 import { reverseEntry } from '../rewards/ledger';
 import { resumeRedemptions } from '../rewards/redemptions';
 import { deleteAccount } from '../safety/deletion';
-import { reports, type Report } from '../safety/reports/tables';
+import { reports, type Report } from '../safety/tables';
 import { reinstate, suspend } from '../safety/standing';
 import { audit, type StaffWork } from './audit';
 import { reportById, reportedProfile, reversibleAwards } from './cases';

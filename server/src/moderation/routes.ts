@@ -5,7 +5,7 @@ import { accountOf, accountWithNumber } from '../members/lookup';
 import { refused } from '../platform/refusal';
 import { addGiftCard, listStock, loadCodes, offerGiftCard } from '../rewards/catalogue';
 import { balanceOf } from '../rewards/ledger';
-import { reports } from '../safety/reports/tables';
+import { reports } from '../safety/tables';
 import { audit, auditLines, type StaffWork } from './audit';
 import {
   evidenceOf,

@@ -1,7 +1,7 @@
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { members } from '../members/tables';
 import { column } from '../platform/database/columns';
-import { reports } from '../safety/reports/tables';
+import { reports } from '../safety/tables';
 
 export const staff = pgTable('staff', {
   /** Lower case. */

@@ -3,7 +3,7 @@ import { ageOn, spellOutDate, type ReportReason } from '@matchmaking/contract';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime.js';
 import type { Work } from '../platform/work';
-import type { Report } from '../safety/reports/tables';
+import type { Report } from '../safety/tables';
 import type { AuditEntry } from './tables';
 
 dayjs.extend(relativeTime);

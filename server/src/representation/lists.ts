@@ -87,6 +87,7 @@ export async function listRepresentations(
       profile && (profile.holderId === memberId || state === 'active' || isPreviewed)
         ? { id: profile.id, displayName: profile.displayName }
         : null,
+    heldByDelegate: profile?.holderId === row.delegateId,
     createdAt: row.createdAt.toISOString(),
   }));
 }

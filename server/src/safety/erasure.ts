@@ -13,8 +13,7 @@ import { discardPhotos } from '../profiles/photo-files';
 import { profiles, type ProfileRow } from '../profiles/tables';
 import { representations } from '../representation/tables';
 import { invites } from '../rewards/tables';
-import { reportEvidence, reports } from './reports/tables';
-import { blocks } from './tables';
+import { blocks, reportEvidence, reports } from './tables';
 
 /**
  * Waiting lets moderators settle open reports, and keeps deleting and rejoining from undoing a decline.

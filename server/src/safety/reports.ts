@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, type NewReport } from '@matchmaking/contract';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { actingFor } from '../access/acting';
+import { approaches } from '../approaches/tables';
 import { ownThread, type OwnThread } from '../chat/sides';
 import { messages } from '../chat/tables';
 import type { MemberWork } from '../members/member';
@@ -11,9 +13,10 @@ import { dayInIndia } from '../platform/india-day';
 import { refused } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { profiles } from '../profiles/tables';
-import { reportEvidence, reports } from './reports/tables';
+import { reportEvidence, reports } from './tables';
 
 const EVIDENCE_MESSAGES = 50;
+const BEFORE_ANY_MESSAGE = 0;
 
 async function holderOf(work: Work, profileId: string): Promise<string | undefined> {
   const [profile] = await work.db
@@ -45,6 +48,18 @@ async function attachMessages(work: Work, reportId: string, conversationId: stri
   await work.db.insert(reportEvidence).values(latest.map((message) => ({ ...message, reportId })));
 }
 
+/** Passes over an approach that is not the reporter's, so that the reply says nothing of it. */
+async function attachNote(work: MemberWork, reportId: string, approachId: string): Promise<void> {
+  const [approach] = await work.db.select().from(approaches).where(eq(approaches.id, approachId));
+  if (!approach?.note) return;
+  const { profileA, profileB, carrierId, note, createdAt } = approach;
+  const senderId = carrierId ?? (await holderOf(work, profileA));
+  if (!senderId || (await actingFor(work, [profileA, profileB])).size === 0) return;
+  await work.db
+    .insert(reportEvidence)
+    .values({ reportId, seq: BEFORE_ANY_MESSAGE, senderId, body: note, sentAt: createdAt });
+}
+
 /**
  * A report only asks for a moderator: by itself it changes nothing for the member reported. Ids cannot be
  * guessed, so having one is proof enough of having seen it. Every id gets the same reply, which therefore
@@ -69,6 +84,7 @@ export async function fileReport(work: MemberWork, report: NewReport): Promise<{
       .values({ reporterId, memberId, profileId, reason, text: text || null, createdAt: work.now })
       .returning({ id: reports.id }),
   );
+  if (report.approachId) await attachNote(work, filed.id, report.approachId);
   if (thread) await attachMessages(work, filed.id, thread.id);
   return filed;
 }

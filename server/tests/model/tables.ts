@@ -10,8 +10,7 @@ import type { Db } from '../../src/platform/database/database';
 import { profiles } from '../../src/profiles/tables';
 import { claims, representations } from '../../src/representation/tables';
 import { giftCards, giftCodes, pointsEntries, redemptions } from '../../src/rewards/tables';
-import { reports } from '../../src/safety/reports/tables';
-import { blocks } from '../../src/safety/tables';
+import { blocks, reports } from '../../src/safety/tables';
 
 /** Each table, and an order that is the same in every run of a seed. */
 const TABLES = {

@@ -1,6 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { addStaff } from '../../src/moderation/staff';
-import { reports } from '../../src/safety/reports/tables';
+import { reports } from '../../src/safety/tables';
 import type { Person, World } from '../support';
 
 /** Uses the console as a browser without scripts would: with cookies, and the forms' own tokens. */

@@ -16,10 +16,12 @@ describe('a profile made for a member is among their requests', () => {
   it('and approving claims it, with its creator as a delegate', async () => {
     const { mother, son, request } = await offer();
     expect(request).toMatchObject({ state: 'requested', profile: { id: son.profileId } });
+    expect(await mother.list(api.representations)).toMatchObject([{ heldByDelegate: true }]);
     expect(await son.list(api.representations, { query: { direction: 'incoming' } })).toEqual([]);
     expect((await son.call(api.approveRepresentation, answering(request.id, son))).state).toBe('active');
     expect(await son.list(api.myProfiles)).toMatchObject([{ role: 'holder' }]);
     expect(await mother.list(api.myProfiles)).toMatchObject([{ role: 'helper' }]);
+    expect(await mother.list(api.representations)).toMatchObject([{ heldByDelegate: false }]);
     expect(await son.list(api.representations)).toMatchObject([{ id: request.id, state: 'active' }]);
   });
 

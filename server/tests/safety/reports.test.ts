@@ -41,11 +41,37 @@ test('a chat can be reported after the other side removed their profile', async 
   const { him, her, id } = await chatting(world);
   await say(him, id, 'A threat');
   await him.call(api.removeProfile, { params: { id: him.profileId } });
+  expect(await her.list(api.conversations)).toMatchObject([{ other: null, otherProfileId: him.profileId }]);
   await her.call(api.report, {
     body: { profileId: him.profileId, conversationId: id, reason: 'harassment' },
   });
   const [report] = await openReportsOn(world, him);
   expect((await (await Moderator.signedIn(world)).open(report!)).html).toContain('A threat');
+});
+
+test('someone who withdraws an abusive note and hides can be reported with it, and blocked', async () => {
+  const [him, her, stranger] = [
+    await world.join('Arjun', 'male'),
+    await world.join('Bhavna', 'female'),
+    await world.join('Charu'),
+  ];
+  await him.sync(her);
+  const { id } = await him.call(api.sendInterest, {
+    body: { fromProfileId: him.profileId, toProfileId: her.profileId, note: 'An insult' },
+  });
+  await him.call(api.withdrawInterest, { params: { id } });
+  await him.call(api.removeProfile, { params: { id: him.profileId } });
+
+  const [row] = await her.inbox();
+  expect(row).toMatchObject({ other: null, otherProfileId: him.profileId });
+  const body = { profileId: row.otherProfileId, approachId: row.id, reason: 'harassment' } as const;
+  const [hers, strangers] = [await her.call(api.report, { body }), await stranger.call(api.report, { body })];
+  const moderator = await Moderator.signedIn(world);
+  expect((await moderator.open(`/reports/${hers.id}`)).html).toContain('An insult');
+  expect((await moderator.open(`/reports/${strangers.id}`)).html).not.toContain('An insult');
+
+  await her.call(api.block, { body: { profileId: row.otherProfileId } });
+  expect(await her.inbox()).toEqual([]);
 });
 
 test('someone seen only in the feed can be reported after they block or pause, with no sign of which', async () => {

@@ -18,20 +18,31 @@ interface InboxCardProps<Row> {
 
 interface OtherSideProps {
   other: Counterpart;
+  /** With it, someone who can no longer be seen can still be reported or blocked. */
+  approach?: Pick<InboxRow, 'id' | 'otherProfileId'>;
   highlight?: string;
   onSafety: OpenSafety;
 }
 
-function OtherSide({ other, highlight, onSafety }: OtherSideProps): ReactElement {
+function OtherSide({ other, approach, highlight, onSafety }: OtherSideProps): ReactElement {
   const navigation = useAppNavigation();
-  if (!other) return <CounterpartRow other={null} />;
-  const { profileId } = other;
+  const profileId = other?.profileId ?? approach?.otherProfileId;
+  if (!profileId) return <CounterpartRow other={null} />;
+  const safety = (
+    <SafetyButton
+      target={{ profileId }}
+      approachId={approach?.id}
+      name={nameInSentence(other)}
+      onOpen={onSafety}
+    />
+  );
+  if (!other) return <CounterpartRow other={null} trailing={safety} />;
   return (
     <CounterpartRow
       other={other}
       highlight={other.veiled ? t('approaches.veiled') : highlight}
       onPress={other.veiled ? undefined : () => navigation.navigate('ProfileDetail', { profileId })}
-      trailing={<SafetyButton target={{ profileId }} name={nameInSentence(other)} onOpen={onSafety} />}
+      trailing={safety}
     >
       {!other.veiled && other.managedByFamily && (
         <AppText variant="small" color="muted">
@@ -53,6 +64,7 @@ export function ApproachCard({ row, acting, onSafety }: InboxCardProps<InboxRow>
       <StatusLine {...row} status={approachStatus(row)} />
       <OtherSide
         other={other}
+        approach={row}
         highlight={isOnlyThroughBroker ? t('approaches.introducedBy', { name: broker.name }) : undefined}
         onSafety={onSafety}
       />

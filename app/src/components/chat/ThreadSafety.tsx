@@ -11,29 +11,23 @@ interface ThreadSafetyProps {
   profileId: string;
 }
 
-/** Report and block. Someone who can no longer be seen can still be reported for what they wrote. */
+/** Report and block, also for someone who can no longer be seen: they could come back with a new profile. */
 export function ThreadSafety({ conversation, profileId }: ThreadSafetyProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const isGone = conversation.other === null;
-  const name = isGone ? t('chat.thisMember') : chatName(conversation);
+  const name = conversation.other ? chatName(conversation) : t('chat.thisMember');
   const open = (): void => {
     Keyboard.dismiss();
     setOpen(true);
   };
   return (
     <>
-      <IconButton
-        icon="flag-outline"
-        label={isGone ? t('safety.reportName', { name }) : t('safety.title')}
-        onPress={open}
-      />
+      <IconButton icon="flag-outline" label={t('safety.title')} onPress={open} />
       <SafetySheet
         visible={isOpen}
         onClose={() => setOpen(false)}
         target={{ profileId }}
         name={name}
         conversationId={conversation.id}
-        reportOnly={isGone}
       />
     </>
   );

@@ -1,7 +1,6 @@
 import { api, type RepresentationRow, type RepresentationState } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/theme';
-import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useIsHidden } from '../../hooks/useOutboxEntries';
 import { usePagedRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
@@ -52,9 +51,9 @@ function DelegateCard({ row }: { row: RepresentationRow }): ReactElement {
   );
 }
 
-function PrincipalCard({ row, isHeld }: { row: RepresentationRow; isHeld: boolean }): ReactElement {
+function PrincipalCard({ row }: { row: RepresentationRow }): ReactElement {
   const navigation = useAppNavigation();
-  const { id, state, profile, createdAt } = row;
+  const { id, state, profile, heldByDelegate, createdAt } = row;
   const savedName = useSavedNames()[id];
   const name = profile?.displayName ?? savedName ?? t('representation.requests.unnamed');
   const role = t(`representation.role.${row.role}.name`);
@@ -70,12 +69,12 @@ function PrincipalCard({ row, isHeld }: { row: RepresentationRow; isHeld: boolea
             : undefined
         }
       />
-      {isHeld && (
+      {heldByDelegate && (
         <AppText variant="small" color="secondary">
           {t('representation.requests.held')}
         </AppText>
       )}
-      {!isHeld && state !== 'declined' && <EndButton row={row} name={name} />}
+      {!heldByDelegate && state !== 'declined' && <EndButton row={row} name={name} />}
     </Card>
   );
 }
@@ -88,9 +87,6 @@ export function RepresentationList({ direction }: Pick<RepresentationRow, 'direc
   const query = usePagedRead(api.representations, {
     query: { direction, state: isIncoming ? 'active' : undefined },
   });
-  const profiles = useActiveProfile().query.data?.items ?? [];
-  const isHeld = ({ profile }: RepresentationRow): boolean =>
-    profiles.some(({ id, role }) => id === profile?.id && role === 'holder');
   const invite = {
     label: t('representation.invite.title'),
     onPress: () => navigation.navigate('RepresentInvite'),
@@ -103,9 +99,7 @@ export function RepresentationList({ direction }: Pick<RepresentationRow, 'direc
         ({ state, delegate, profile }) => state !== 'revoked' && !isHidden(delegate.userId, profile?.id),
       )}
       keyOf={({ id }) => id}
-      renderItem={(row) =>
-        isIncoming ? <DelegateCard row={row} /> : <PrincipalCard row={row} isHeld={isHeld(row)} />
-      }
+      renderItem={(row) => (isIncoming ? <DelegateCard row={row} /> : <PrincipalCard row={row} />)}
       empty={
         <EmptyState
           icon="people-outline"

@@ -10,6 +10,8 @@ export interface SafetySubject {
   name: string;
   /** Attaches this chat's latest messages to a report, and closes it on the device at once on a block. */
   conversationId?: string;
+  /** Attaches this interest's or introduction's note to a report. */
+  approachId?: string;
 }
 
 export interface ReportDraft {
@@ -27,13 +29,14 @@ export function ReportForm({
   target,
   name,
   conversationId,
+  approachId,
   draft,
   onDraftChange,
   onReported,
 }: ReportFormProps): ReactElement {
   const report = useQueuedWrite(api.report, { inlineError: true });
   const [hasTried, setTried] = useState(false);
-  const checked = api.report.body.safeParse({ ...target, ...draft, conversationId });
+  const checked = api.report.body.safeParse({ ...target, ...draft, conversationId, approachId });
   const faultIn = (field: keyof ReportDraft): string | undefined =>
     hasTried ? checked.error?.issues.find(({ path }) => path[0] === field)?.message : undefined;
 
@@ -57,7 +60,7 @@ export function ReportForm({
       />
       <TextField
         label={t('safety.detailsLabel')}
-        hint={conversationId && t('safety.messagesAttached')}
+        hint={conversationId ? t('safety.messagesAttached') : approachId && t('safety.noteAttached')}
         multiline
         limit={LIMITS.reportLength}
         value={draft.text}

@@ -40,10 +40,9 @@ function Thread({
   conversation: Conversation;
   fetchedAt: number;
 }): ReactElement {
-  const { id, state, mine, other, broker } = conversation;
+  const { id, state, mine, other, otherProfileId, broker } = conversation;
   const history = usePagedRead(api.messages, { params: { id } });
   const theirNewest = history.items.find(({ senderProfileId }) => senderProfileId !== mine.profileId);
-  const theirProfileId = other?.profileId ?? theirNewest?.senderProfileId;
   const isActive = state === 'active';
   // A small phone has no room for the pinned rows and the keyboard at once.
   const isTyping = useIsKeyboardOpen();
@@ -60,7 +59,7 @@ function Thread({
         <>
           {/* A cramped header drops what leads it, and this is the only way to the profile. */}
           {isCramped && other && <ProfileLink conversation={conversation} />}
-          {theirProfileId && <ThreadSafety conversation={conversation} profileId={theirProfileId} />}
+          {otherProfileId && <ThreadSafety conversation={conversation} profileId={otherProfileId} />}
         </>
       }
       pinned={
