@@ -1,9 +1,12 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const { API_URL, SENTRY_DSN } = process.env;
+
+// Sentry's version adds the ids that pair a crash report with its source map.
+const config = (SENTRY_DSN ? getSentryExpoConfig : getDefaultConfig)(__dirname);
 
 // The web build inlines these two settings, and a warm cache would keep their old values.
-const { API_URL, SENTRY_DSN } = process.env;
 config.cacheVersion = [config.cacheVersion, API_URL, SENTRY_DSN].filter(Boolean).join(' ');
 
 // Zod brings its messages in every language, 270 kB of them, and loads the English ones separately.
