@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -55,9 +56,11 @@ export function Sheet({ visible, onClose, title, children, footer }: SheetProps)
   const sheet = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
   const close = useEffectEvent(onClose);
+  // Sheets are drawn above every screen, so one steps aside while its own screen is out of view.
+  const isShown = useIsFocused() && visible;
 
   useEffect(() => {
-    if (!visible) return undefined;
+    if (!isShown) return undefined;
     const modal = sheet.current;
     isPresented.current = true;
     modal?.present();
@@ -67,7 +70,7 @@ export function Sheet({ visible, onClose, title, children, footer }: SheetProps)
       if (isPresented.current) modal?.dismiss();
       isPresented.current = false;
     };
-  }, [visible]);
+  }, [isShown]);
 
   const reportDismissal = (): void => {
     if (!isPresented.current) return;

@@ -1,5 +1,4 @@
 import { api } from '@matchmaking/contract';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
@@ -17,15 +16,10 @@ interface BeforePublishingProps extends FormPartProps {
 /** The last chance to decide who sees a profile before anyone has. It comes back after "Hide me from…". */
 export function BeforePublishing({ form, visible, onClose, onPublish }: BeforePublishingProps): ReactElement {
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const reach = useRead(api.networkSummary).data?.reach;
   const { visibleDegree } = form.values;
   return (
-    <Sheet
-      visible={visible && isFocused}
-      onClose={onClose}
-      title={t('profiles.profileEditor.beforePublishing')}
-    >
+    <Sheet visible={visible} onClose={onClose} title={t('profiles.profileEditor.beforePublishing')}>
       <ChoiceChips
         label={t('privacy.audience.visibleDegree.title')}
         hint={audienceOf('visibleDegree', visibleDegree, reach).caption}
