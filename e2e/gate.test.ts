@@ -38,6 +38,9 @@ test('a landline, a gateway that is down and a wrong code each get their cause, 
   const visit = await stage.open();
   const { page } = visit;
   await press(page, 'Continue with your number');
+  await press(page, 'Privacy notice');
+  await page.getByRole('heading', { name: 'Privacy notice' }).waitFor();
+  await press(page, 'Back');
   const number = page.getByRole('textbox', { name: 'Mobile number' });
   await number.fill('020 2612 3456');
   await press(page, 'Send code');

@@ -37,9 +37,7 @@ export function CodeBoxes({ code, onChange, error }: CodeBoxesProps): ReactEleme
                 Boolean(error) && inputStyles.invalid,
               ]}
             >
-              <AppText variant="title" maxFontSizeMultiplier={1.5}>
-                {code[place]}
-              </AppText>
+              <AppText variant="title">{code[place]}</AppText>
             </View>
           ))}
         </Row>

@@ -41,6 +41,12 @@ export function PhoneEntry(): ReactElement {
         onSubmitEditing={submit}
       />
       <Notice tone="error" message={isAboutNumber ? undefined : request.error?.message} />
+      <Button
+        variant="quiet"
+        compact
+        label={t('settings.privacyNotice.title')}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
     </Screen>
   );
 }
