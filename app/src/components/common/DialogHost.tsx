@@ -3,11 +3,10 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { useOverlays } from '../../store/overlays';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
-import { IconDisc } from './Icon';
 import { Stack } from './Layout';
+import { Statement } from './Statement';
 
 export function DialogHost(): ReactElement | null {
   const dialog = useOverlays((overlays) => overlays.dialog);
@@ -23,21 +22,13 @@ export function DialogHost(): ReactElement | null {
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Card style={styles.dialog}>
-          <Stack align="center">
-            <IconDisc
-              name={icon ?? (danger ? 'warning-outline' : 'help')}
-              tone={danger ? 'error' : 'peach'}
-              size={64}
-            />
-            <AppText role="heading" aria-level={2} variant="heading" center>
-              {title}
-            </AppText>
-            {message ? (
-              <AppText color="secondary" center>
-                {message}
-              </AppText>
-            ) : null}
-          </Stack>
+          <Statement
+            title={title}
+            message={message}
+            icon={icon ?? (danger ? 'warning-outline' : 'help')}
+            tone={danger ? 'error' : 'peach'}
+            discSize={64}
+          />
           <Stack gap="sm">
             <Button
               label={confirmLabel}

@@ -1,47 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, space, type Tone } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
 import { t } from '../../i18n';
 import { ApiError } from '../../services/api/ApiError';
-import { AppText } from './AppText';
 import { Button } from './Button';
-import { IconDisc, type IconName } from './Icon';
 import { Stack } from './Layout';
 import type { LabelledAction } from './Notice';
+import { Statement, type StatementProps } from './Statement';
 
-interface EmptyStateProps {
-  icon: IconName;
-  title: string;
-  message?: string;
-  tone?: Tone;
+interface EmptyStateProps extends StatementProps {
   action?: LabelledAction;
   secondaryAction?: LabelledAction;
 }
 
-export function EmptyState({
-  icon,
-  title,
-  message,
-  tone,
-  action,
-  secondaryAction,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ action, secondaryAction, ...statement }: EmptyStateProps): ReactElement {
   return (
-    <Stack gap="xl" style={styles.centred}>
-      <IconDisc name={icon} size={96} tone={tone} />
-      <Stack gap="sm" style={styles.column}>
-        <AppText role="heading" aria-level={2} variant="heading" center>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color="secondary" center>
-            {message}
-          </AppText>
-        ) : null}
-      </Stack>
-      <Stack gap="sm" style={styles.column}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button {...secondaryAction} variant="quiet" />}
+    <Stack style={styles.centred}>
+      <Stack gap="xl" style={styles.column}>
+        <Statement {...statement} discSize={96} />
+        <Stack gap="sm">
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="quiet" />}
+        </Stack>
       </Stack>
     </Stack>
   );
