@@ -79,6 +79,11 @@ test('acceptance 4: a profile set to 1st degree only leaves the feed of someone 
   await button(his.page, /^Who can send interests.*2 members, as only they can see it/).waitFor();
   await eventually(async () => (await asha.feed()).length === 2);
   await his.screenshot('privacy');
+  await button(his.page, /^Who can send interests/).click();
+  await radio(his.page, /^Nobody/).click();
+  await expect
+    .poll(() => chirag.call(api.managedProfile, { params: { id: chirag.profileId } }), SOON)
+    .toMatchObject({ visibleDegree: 1, contactableDegree: 0 });
 
   await button(page, 'Refresh').click();
   await expect.poll(() => namesShown(page), SOON).toEqual(['Bharat', 'Dev']);

@@ -1,7 +1,7 @@
 import { api, type MarkKind, type ProfileCard } from '@matchmaking/contract';
 import { useState } from 'react';
 import { t } from '../i18n';
-import { queueSetting } from '../services/queueSetting';
+import { queueOrExplain } from '../services/outbox';
 import { useQueuedWrites } from './useOutboxEntries';
 
 export type Marked = Pick<ProfileCard, 'profileId' | 'firstName'>;
@@ -24,7 +24,7 @@ function queueMark(
 ): void {
   const action = t(route === api.setMark ? `profiles.marks.${kind}` : 'profiles.marks.undo');
   const label = t('profiles.marks.forName', { action, name });
-  queueSetting(route, { params: { id, kind, targetId } }, { label });
+  void queueOrExplain(route, { params: { id, kind, targetId } }, { label });
 }
 
 export function setShortlisted(id: string, target: Marked, isShortlisted: boolean): void {

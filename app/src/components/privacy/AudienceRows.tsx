@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useQueuedWrites } from '../../hooks/useOutboxEntries';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n';
-import { queueSetting } from '../../services/queueSetting';
+import { queueOrExplain } from '../../services/outbox';
 import { AppText, RadioCards, SettingsGroup, SettingsRow, Sheet } from '../common';
 import { AUDIENCE_DEGREES, audienceOf, type AudienceSetting } from './audience';
 
@@ -32,7 +32,7 @@ export function AudienceRows({ profile }: { profile: ManagedProfile }): ReactEle
   const close = (): void => setSheet({ setting, isOpen: false });
   const choose = (degree: number): void => {
     const input = { params: { id: profile.id }, body: { [setting]: degree } };
-    queueSetting(api.updatePrivacy, input, { label: `${title} · ${describe(setting, degree).label}` });
+    void queueOrExplain(api.updatePrivacy, input, { label: `${title} · ${describe(setting, degree).label}` });
     close();
   };
 

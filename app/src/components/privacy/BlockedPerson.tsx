@@ -1,35 +1,10 @@
-import { api, dateInIndia, spellOutDate, type BlockRow } from '@matchmaking/contract';
+import { api, dateInIndia, spellOutDate } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
-import { useQueuedWrites } from '../../hooks/useOutboxEntries';
-import { usePagedRead, type PagedRead } from '../../hooks/useRead';
+import type { NamedBlock } from '../../hooks/useBlockedPeople';
 import { t } from '../../i18n';
-import { queueSetting } from '../../services/queueSetting';
+import { queueOrExplain } from '../../services/outbox';
 import { confirm } from '../../store/overlays';
-import { useSavedNames } from '../../store/savedNames';
 import { Button, Card, PersonRow, Row } from '../common';
-
-export interface NamedBlock extends BlockRow {
-  name: string;
-  /** False for "Hide me from…", where nobody knows whether the number is a member's. */
-  isMember: boolean;
-}
-
-/** The blocked list under the names that this device knows, less those whose unblocking is queued. */
-export function useBlockedPeople(): { query: PagedRead<BlockRow>; people: NamedBlock[] } {
-  const query = usePagedRead(api.blocks);
-  const savedNames = useSavedNames();
-  const lifted = useQueuedWrites([api.unblock]).flatMap(({ status, input }) =>
-    status === 'refused' ? [] : input.params.id,
-  );
-  const people = query.items
-    .filter(({ id }) => !lifted.includes(id))
-    .map((row) => {
-      const isMember = Boolean(row.profileId ?? row.userId);
-      const unnamed = t(isMember ? 'privacy.blockedList.unnamedMember' : 'privacy.blockedList.unnamedNumber');
-      return { ...row, isMember, name: savedNames[row.userId ?? row.id] ?? row.name ?? unnamed };
-    });
-  return { query, people };
-}
 
 export function BlockedPerson({
   person,
@@ -46,7 +21,7 @@ export function BlockedPerson({
       message: t('privacy.blockedList.unblockEffect'),
       confirmLabel: t('privacy.blockedList.unblock'),
     });
-    if (isSure) queueSetting(api.unblock, { params: { id } }, { label });
+    if (isSure) void queueOrExplain(api.unblock, { params: { id } }, { label });
   };
   return (
     <Card>

@@ -2,7 +2,7 @@ import { api, type Me } from '@matchmaking/contract';
 import type { ReactElement } from 'react';
 import { useQueuedWrites } from '../../hooks/useOutboxEntries';
 import { t } from '../../i18n';
-import { queueSetting } from '../../services/queueSetting';
+import { queueOrExplain } from '../../services/outbox';
 import { SettingsGroup, SwitchRow } from '../common';
 
 const SWITCHES = [
@@ -27,7 +27,9 @@ export function NetworkSwitches({ me }: { me: Me }): ReactElement {
             title={title}
             caption={t(`privacy.${text}.caption`)}
             value={chosen[setting] ?? false}
-            onChange={(isOn) => queueSetting(api.updateMe, { body: { [setting]: isOn } }, { label: title })}
+            onChange={(isOn) =>
+              void queueOrExplain(api.updateMe, { body: { [setting]: isOn } }, { label: title })
+            }
           />
         );
       })}

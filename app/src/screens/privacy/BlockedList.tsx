@@ -1,8 +1,9 @@
 import { api } from '@matchmaking/contract';
 import { useState, type ReactElement } from 'react';
 import { EmptyState, PagedList, Screen, UnsentWrites } from '../../components/common';
-import { BlockedPerson, useBlockedPeople, type NamedBlock } from '../../components/privacy/BlockedPerson';
+import { BlockedPerson } from '../../components/privacy/BlockedPerson';
 import { SafetySheet } from '../../components/safety/SafetySheet';
+import { useBlockedPeople, type NamedBlock } from '../../hooks/useBlockedPeople';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 
