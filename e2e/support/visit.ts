@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 import type { Person } from '../../server/tests/support';
 
 const SMALLEST_TARGET = 44;
-const CONTROLS = `button, input, textarea, ${['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'].map((role) => `[role=${role}]`).join()}`;
+const CONTROLS = `a[href], button, input, select, summary, textarea, ${['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'].map((role) => `[role=${role}]`).join()}`;
 const GRAVE = ['serious', 'critical'];
 /** Chromium reports every refusal and every request made offline. The app's handling of them is what is tested. */
 const FAILED_REQUEST = /^Failed to load resource|^WebSocket connection to/;
