@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { heightFromCm } from '../src/components/profiles/height';
 import { ProfileEditor } from '../src/screens/profiles/ProfileEditor';
 import { queueWrite, retryNow } from '../src/services/outbox';
+import { askToSignOut } from '../src/services/signOut';
 import { startDraft } from '../src/store/profileDrafts';
 import { ownProfile, renderScreen, signInAs } from './support/renderApp';
 import { server } from './support/standInServer';
@@ -119,4 +120,11 @@ test('offline, a pause waits to be sent, and leaving says that an edit is not sa
   server.offline = false;
   await act(async () => retryNow());
   await waitFor(() => expect(writes()).toEqual(['updateProfile paused']));
+});
+
+test('signing out asks before it discards a half-made profile', async () => {
+  openFilledForm();
+  await screen.findByText('Publish');
+  act(() => void askToSignOut());
+  expect(screen.getByText('Discard and sign out')).toBeTruthy();
 });

@@ -3,6 +3,7 @@ import { t } from '../i18n';
 import { useNotes } from '../store/approachNotes';
 import { useChatDrafts } from '../store/chatDrafts';
 import { confirm } from '../store/overlays';
+import { countUnsavedProfiles } from '../store/profileDrafts';
 import { forgetAccount } from '../store/session';
 import { call } from './api/client';
 import { isUnsent, useOutbox } from './outbox/entries';
@@ -17,7 +18,7 @@ export function signOut(): void {
 export async function askToSignOut(): Promise<void> {
   const typed = { ...useChatDrafts.getState().drafts, ...useNotes.getState().notes };
   const drafts = Object.values(typed).filter((draft) => draft.trim());
-  const count = drafts.length + useOutbox.getState().entries.filter(isUnsent).length;
+  const count = drafts.length + countUnsavedProfiles() + useOutbox.getState().entries.filter(isUnsent).length;
   const isSure =
     count === 0 ||
     (await confirm({

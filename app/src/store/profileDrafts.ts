@@ -26,6 +26,10 @@ export function hasUnsavedChanges(key: string): boolean {
   return Boolean(draft?.photos) || Object.keys(draft?.fields ?? {}).some((name) => name !== 'relation');
 }
 
+export function countUnsavedProfiles(): number {
+  return Object.keys(useDrafts.getState()).filter(hasUnsavedChanges).length;
+}
+
 /** The latest unfinished new profile that suits, or else a fresh key. */
 export function keyForNewProfile(suits: (relation: Relation | null | undefined) => boolean): string {
   const unfinished = Object.entries(useDrafts.getState()).filter(
