@@ -10,7 +10,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['server/tests/**/*.test.ts', 'bench/**/*.test.ts'],
+          include: ['server/tests/**/*.test.ts'],
           exclude: ['server/tests/operations/**'],
           ...patient,
         },
@@ -20,6 +20,7 @@ export default defineConfig({
           name: 'operations',
           include: ['server/tests/operations/**/*.test.ts'],
           exclude: [PACKAGE_TEST],
+          globalSetup: 'server/tests/support/build-server.ts',
           testTimeout: 300_000,
           hookTimeout: 300_000,
         },

@@ -40,7 +40,7 @@ test.each([
   const cwd = scratchFolder();
   writeFileSync(join(cwd, 'package.json'), '{}');
   await npm(cwd, 'install', '--no-audit', '--no-fund', await source());
-  const installed = { cwd, program: [join(cwd, 'node_modules/.bin/matchmaking-network')] };
+  const installed = { cwd, program: join(cwd, 'node_modules/.bin/matchmaking-network') };
 
   expect(await runCommand(['serve'], { PORT: 'x' }, installed)).toEqual({
     status: 1,

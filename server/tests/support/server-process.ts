@@ -11,11 +11,9 @@ import type { Site } from './person';
 import { endProcess } from './programs';
 import { Texts } from './texts';
 
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', packageFile('server/src/cli.ts')];
-
 interface Launch {
-  /** The program and its first arguments. By default, the command line from source. */
-  program?: string[];
+  /** By default, this checkout's command. */
+  program?: string;
   cwd?: string;
 }
 
@@ -23,10 +21,9 @@ interface Launch {
 function launch(
   args: string[],
   environment: Environment,
-  { program = FROM_SOURCE, cwd = packageFile('') }: Launch,
+  { program = packageFile('bin/matchmaking-network'), cwd = packageFile('') }: Launch,
 ) {
-  const [file, ...first] = program;
-  const child = spawn(file!, [...first, ...args], { cwd, env: { PATH: process.env.PATH, ...environment } });
+  const child = spawn(program, args, { cwd, env: { PATH: process.env.PATH, ...environment } });
   const running = { child, output: '' };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (running.output += chunk));
   return running;
