@@ -23,6 +23,7 @@ describe('a pasted list', () => {
     'Asha Rao, asha9988776655@example.com, Mobile: 9876543210\nRavi, 020 2612 3456, 9123456780',
     '"Asha Rao","9,87,65,43,210"\nRavi,9123456780.00',
     'City,Phone,Name\nPune,9876543210,"Asha Rao"\n,,\nGoa,9123456780,Ravi',
+    'Name,Notes,Mobile\r\nAsha Rao,"my ""aunt""\nPune",9876543210\r\nRavi,"",9123456780',
     '\ufeffFirst Name;Last Name;Notes;Mobile\nAsha;Rao;"aunt; Pune";9876543210\nRavi 91234 56780',
   ])('finds both names and numbers in %j', (text) => {
     expect(entriesInList(text, 'IN')).toEqual([asha, ravi]);

@@ -3,6 +3,7 @@ import { entryOf, type ContactEntry } from './entry';
 import { entriesInVCard, isVCard } from './vcard';
 
 const CELL_BREAK = /[\t,;|]/;
+const QUOTED_CELL = /(^|[\t,;])"(?:[^"]|""){1,2000}"(?=[\t,;]|$)/gm;
 const DIGIT_RUN = /(\(?\+?\(?\d[\d ()./+\-\u2010-\u2015\u2212]*)/;
 const LABEL = /^(or|and|ext|(mobile|mob|phone|ph|tel|cell|home|work|office|whatsapp)( (no|number))?)$/i;
 const NAME_COLUMN = /^((first|given|middle|last|family|full|contact|sur) ?)?name$|^नाम$/i;
@@ -91,7 +92,9 @@ function nameReaderFrom(header: string): ((row: string) => string) | undefined {
 /** Numbers as people paste them: alone or beside names, from a message, a spreadsheet or a contact card. */
 export function entriesInList(text: string, country: CountryCode): ContactEntry[] {
   if (isVCard(text)) return entriesInVCard(text, country);
-  const lines = text.split(/[\r\n\u2028\u2029]+/).filter((line) => /[\p{L}\p{N}]/u.test(line));
+  // A line break inside a quoted cell, as in an address, does not end its row.
+  const rows = text.replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]+/g, ' '));
+  const lines = rows.split(/[\r\n\u2028\u2029]+/).filter((line) => /[\p{L}\p{N}]/u.test(line));
   let nameInRow: ReturnType<typeof nameReaderFrom>;
   return lines.flatMap((line) => {
     const entries = entriesInLine(line, country);
