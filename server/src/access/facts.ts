@@ -1,7 +1,7 @@
-import type { ApproachKind, DelegateRole, MarkKind } from '@matchmaking/contract';
+import { LIMITS, type ApproachKind, type DelegateRole, type MarkKind } from '@matchmaking/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { NETWORK_VERSION } from '../network/change-log';
-import { anyOf, statement, type Statement } from '../platform/database/statement';
+import { anyOf, statement, wideStatement } from '../platform/database/statement';
 import type { ProfileRow } from '../profiles/tables';
 import { hasDisabled } from './predicates';
 
@@ -81,6 +81,14 @@ function ifAny(rows: SQL, answer: SQL): SQL {
   return sql`case when exists (select from ${rows}) then ${answer} end`;
 }
 
+/** `answer`, or null without working it out if `ids` are fewer than a page and the profile is not one of them. */
+function ifAmong(ids: SQL, answer: SQL): SQL {
+  const many = sql.raw(String(LIMITS.pageSize));
+  const ifFew = sql`
+    select case when count(*) < ${many} then coalesce(array_agg(id), '{}') end from (${ids} limit ${many}) ids (id)`;
+  return sql`case when (p.id = any((${ifFew})::uuid[])) is not false then ${answer} end`;
+}
+
 /** A block stands between one of the numbers and the profile's holder or subject, whoever made it. */
 function blocksAny(keys: SQL): SQL {
   return sql`array[h.number_key, p.subject_key] && array(
@@ -102,10 +110,26 @@ function profileColumns({ viewerId, viewerKey }: Values<Viewpoint>): SQL {
     ${ifAny(sql`disabled_brokers where broker_id = ${viewerId}`, hasDisabled(viewerId))} is true as "disabledViewer"`;
 }
 
-function pairColumns({ actingId, actingSubjectKey, actingHolderKey, now }: Values<PairViewpoint>): SQL {
+function pairColumns(
+  { actingId, actingSubjectKey, actingHolderKey, now }: Values<PairViewpoint>,
+  { mostAreNew }: { mostAreNew: boolean },
+): SQL {
   const thisPair = sql`
     least(profile_a, profile_b) = least(p.id, ${actingId}::uuid)
     and greatest(profile_a, profile_b) = greatest(p.id, ${actingId}::uuid)`;
+  const pending = sql`(
+    select json_build_object(
+      'id', id, 'kind', kind, 'fromMe', profile_b = p.id, 'carrierId', carrier_id,
+      'hidden', case when profile_b = p.id then hidden_from_a else hidden_from_b end)
+    from approaches where ${actingId}::uuid is not null and state = 'pending' and expires_at > ${now} and ${thisPair})`;
+  const conversationId = sql`(
+    select id from conversations where ${actingId}::uuid is not null and state = 'active' and ${thisPair}
+      and profile_a is not null and profile_b is not null)`;
+  // Every conversation began with an approach.
+  const approached = sql`
+    select profile_b from approaches where profile_a = ${actingId}
+    union all select profile_a from approaches where profile_b = ${actingId}`;
+  const ifApproached = (answer: SQL): SQL => (mostAreNew ? ifAmong(approached, answer) : answer);
   const mySubject = sql`${actingSubjectKey}::uuid`;
   const myMarks = sql`marks where profile_id = ${actingId}`;
   const myRequests = sql`broker_requests where profile_id = ${actingId} and state = 'pending'`;
@@ -114,16 +138,12 @@ function pairColumns({ actingId, actingSubjectKey, actingHolderKey, now }: Value
   ))`;
   return sql`
     ${blocksAny(sql`${mySubject}, ${actingHolderKey}::uuid`)} as "blocksActing",
-    ${ifAny(myMarks, sql`(select kind from ${myMarks} and target_id = p.id)`)} as "myMark",
+    ${ifAmong(sql`select target_id from ${myMarks}`, sql`(select kind from ${myMarks} and target_id = p.id)`)} as "myMark",
     p.id = any(array(
       select profile_id from marks where target_id = ${actingId} and kind = 'family'
     )) as "markedMeFamily",
-    (select json_build_object(
-        'id', id, 'kind', kind, 'fromMe', profile_b = p.id, 'carrierId', carrier_id,
-        'hidden', case when profile_b = p.id then hidden_from_a else hidden_from_b end)
-      from approaches where ${actingId}::uuid is not null and state = 'pending' and expires_at > ${now} and ${thisPair}) as pending,
-    (select id from conversations where ${actingId}::uuid is not null and state = 'active' and ${thisPair}
-      and profile_a is not null and profile_b is not null) as "conversationId",
+    ${ifApproached(pending)} as pending,
+    ${ifApproached(conversationId)} as "conversationId",
     ${ifAny(
       myRequests,
       sql`(select json_build_object('id', id, 'brokerId', broker_id) from ${myRequests} and target_id = p.id and expires_at > ${now})`,
@@ -132,22 +152,32 @@ function pairColumns({ actingId, actingSubjectKey, actingHolderKey, now }: Value
     ${resting(sql`decliner_key`, sql`declined_key`)} as "iDeclined"`;
 }
 
-function factsBy<Key>(
-  column: 'id' | 'slot',
-): Statement<PairViewpoint & { keys: readonly Key[] }, ProfileFacts & PairFacts & Versioned> {
-  // Slots come from the index, which has caught up already.
-  const version = column === 'id' ? sql`, ${VERSION_COLUMN}` : undefined;
-  return statement(
-    `facts_by_${column}`,
-    (params) => sql`
-      select ${profileColumns(params)}, ${pairColumns(params)} ${version}
-      from profiles p join members h on h.id = p.holder_id
-      where p.${sql.raw(column)} = ${anyOf(params.keys, column === 'id' ? 'uuid' : 'int')} and p.state <> 'removed'`,
-  );
+function factsWhere(chosen: SQL, columns: SQL[]): SQL {
+  return sql`
+    select ${sql.join(columns, sql`,`)} from profiles p join members h on h.id = p.holder_id
+    where ${chosen} and p.state <> 'removed'`;
 }
 
-export const factsByIds = factsBy<string>('id');
-export const factsBySlots = factsBy<number>('slot');
+type ByIds = PairViewpoint & { ids: readonly string[] };
+type BySlots = PairViewpoint & { slots: readonly number[] };
+
+export const factsByIds = wideStatement<ByIds, ProfileFacts & PairFacts & Versioned>(
+  'facts_by_id',
+  (params) =>
+    factsWhere(sql`p.id = ${anyOf(params.ids)}`, [
+      profileColumns(params),
+      pairColumns(params, { mostAreNew: false }),
+      VERSION_COLUMN,
+    ]),
+);
+
+/** Slots come from the index, which has caught up already. */
+export const factsBySlots = statement<BySlots, ProfileFacts & PairFacts>('facts_by_slot', (params) =>
+  factsWhere(sql`p.slot = ${anyOf(params.slots, 'int')}`, [
+    profileColumns(params),
+    pairColumns(params, { mostAreNew: true }),
+  ]),
+);
 
 export interface ActingFacts extends ProfileFacts, Versioned, Pick<ProfileRow, 'seeking'> {
   everPublished: boolean;
@@ -155,7 +185,7 @@ export interface ActingFacts extends ProfileFacts, Versioned, Pick<ProfileRow, '
 }
 
 /** The viewer's own row is read again here, after the caller's locks. */
-export const factsForActing = statement<Viewpoint & { ids: readonly string[] }, ActingFacts>(
+export const factsForActing = wideStatement<Viewpoint & { ids: readonly string[] }, ActingFacts>(
   'facts_for_acting',
   (params) => sql`
     select ${profileColumns(params)}, p.seeking, p.first_published_at is not null as "everPublished",

@@ -130,7 +130,7 @@ export async function examine(
   acting?: ProfileFacts,
 ): Promise<Map<string, Sighting>> {
   if (ids.length === 0) return new Map();
-  const profiles = await factsByIds(work.db, { ...viewpointOf(work, acting), keys: ids });
+  const profiles = await factsByIds(work.db, { ...viewpointOf(work, acting), ids });
   const { sightings, undecided } = await judge(work, acting, profiles);
   const byId = new Map(sightings.map((sighting) => [sighting.id, sighting]));
   if (undecided.length === 0) return byId;
@@ -153,7 +153,7 @@ export async function examineSlots(
   acting: ProfileFacts,
   degreeOf: (holderNode: number) => Degree | null,
 ): Promise<Map<number, Sighting>> {
-  const profiles = await factsBySlots(work.db, { ...viewpointOf(work, acting), keys: slots });
+  const profiles = await factsBySlots(work.db, { ...viewpointOf(work, acting), slots });
   const degrees = profiles.map((profile) => degreeOf(profile.holderNode));
   const { sightings } = await judge(work, acting, profiles, degrees);
   return new Map(sightings.map((sighting) => [sighting.slot, sighting]));

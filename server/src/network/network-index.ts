@@ -1,11 +1,12 @@
 import type { Database, Db } from '../platform/database/database';
+import { isBusy } from '../platform/database/query-batches';
 import type { Graph, NetworkIndex } from './graph';
 import { LinksBuilder } from './memory/links-builder';
 import { Listings } from './memory/listings';
 import { MemoryGraph } from './memory/memory-graph';
 import { readChanges, readExtent, readRange, readVersion } from './snapshots';
 
-const NODES_PER_READ = 2_500;
+const NODES_PER_READ = 5_000;
 const READERS_AT_START = 3;
 
 interface Copy {
@@ -98,8 +99,7 @@ export async function loadNetworkIndex(database: Database): Promise<NetworkIndex
     },
     expect(viewer, filters) {
       // A busy server has other requests to work on, and the embedded database leaves no wait to fill.
-      const { pool } = database;
-      if (!pool || pool.totalCount - pool.idleCount > 1) return;
+      if (!database.pool || isBusy(database.pool)) return;
       // By then the caller's query has left. A change that the copy has yet to hear of only wastes the work.
       setImmediate(() => copy.graph.prepare(viewer, filters));
     },

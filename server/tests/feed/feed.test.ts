@@ -1,4 +1,4 @@
-import { api } from '@matchmaking/contract';
+import { api, LIMITS } from '@matchmaking/contract';
 import { describe, expect, it } from 'vitest';
 import { chain, connector, namesInFeed } from '../network/people';
 import { bornAgo, useWorld, type Person } from '../support';
@@ -205,6 +205,31 @@ describe('paging', () => {
       } while (cursor);
       expect(pages.flat()).toEqual(kept);
       expect(pages).toHaveLength(Math.ceil(kept.length / limit));
+    }
+  });
+
+  it('shows where things stand on every card, with few approaches and marks or with many', async () => {
+    const asha = await woman();
+    const men = await Promise.all(Array.from({ length: LIMITS.pageSize + 3 }, () => man('Suitor')));
+    await asha.sync(...men);
+    const expected = Object.fromEntries(
+      men.map(({ profileId }) => [profileId, { status: 'none', shortlisted: false }]),
+    );
+
+    for (const [at, suitor] of men.entries()) {
+      const { profileId } = suitor;
+      const { id } = await suitor.call(api.sendInterest, {
+        body: { fromProfileId: profileId, toProfileId: asha.profileId },
+      });
+      if (at % 2) await asha.call(api.acceptInterest, { params: { id } });
+      await asha.call(api.setMark, {
+        params: { id: asha.profileId, kind: 'shortlist', targetId: profileId },
+      });
+      expected[profileId] = { status: at % 2 ? 'connected' : 'received', shortlisted: true };
+      const cards = await asha.feed();
+      expect(Object.fromEntries(cards.map((card) => [card.profileId, card.standing]))).toMatchObject(
+        expected,
+      );
     }
   });
 });

@@ -4,7 +4,7 @@ import { BLOCKED, CONNECTOR, isLink, mirrored, SAVED, SAVED_BY, TIE_BITS, TIE_SH
 /** Each row follows its owner's node and its capacity, which let compaction walk the pool. */
 const HEADER = 2;
 const SPARE_TIES = 4;
-const TOLERATED_WASTE = 1 / 6;
+const TOLERATED_WASTE = 1 / 10;
 const FULL_WEIGHT = 256;
 /** By number of links, up to where it reaches 1. */
 const WEIGHTS = Uint16Array.from({ length: FULL_WEIGHT ** 2 + 1 }, (_, links) =>
@@ -44,12 +44,12 @@ export class Links {
 
   /** What a path through this member counts for. Whole numbers add up alike in any order, on any server. */
   weight(node: number, linkCount = this.linkCount[node]!): number {
-    return WEIGHTS[Math.min(linkCount, WEIGHTS.length - 1)]! * this.shownBit(node);
+    return WEIGHTS[Math.min(linkCount, WEIGHTS.length - 1)]! & this.shownMask(node);
   }
 
-  /** 1 for a member who allows being shown as a connector, or else 0. */
-  shownBit(node: number): number {
-    return (0 - (this.settings[node]! & CONNECTOR)) >>> 31;
+  /** All ones for a member who allows being shown as a connector, or else 0. Multiplying by 0 would branch. */
+  shownMask(node: number): number {
+    return (0 - (this.settings[node]! & CONNECTOR)) >> 31;
   }
 
   /** A member's links, as ties. */

@@ -113,7 +113,7 @@ function offerRing(rings: Rings, podium: Podium, sieve: Sieve): void {
   const end = rings.widen();
   const { near, nodeAt, strength, firstStart, secondStart } = rings;
   const [from, to] = podium.degree === 1 ? [firstStart, secondStart] : [secondStart, end];
-  const few = sieve.few(to - from);
+  const few = sieve.few(podium.degree, to - from);
   if (few) {
     for (let at = 0; at < few.length; at++) {
       const slot = few[at]!;

@@ -133,7 +133,7 @@ export class Rings {
       if (degree === 3) {
         for (let step = this.#lastStep[place]!; step > 0; step = this.#steps[step + 1]!)
           found.add(this.#steps[step]!);
-      } else if (place < this.secondStart && links.shownBit(via)) found.add(via);
+      } else if (place < this.secondStart && links.shownMask(via)) found.add(via);
     }
     return [...found].sort((a, b) => linkCount[a]! - linkCount[b]! || a - b);
   }

@@ -56,7 +56,7 @@ export class Shares {
     const shares = (this.byRow = grown(this.byRow, end));
     // On its own, this loop's trips to memory overlap.
     for (let place = secondStart; place < end; place++)
-      shares[place] = strength[place]! * links.shownBit(nodeAt[place]!);
+      shares[place] = strength[place]! & links.shownMask(nodeAt[place]!);
     let count = 0;
     for (let place = secondStart; place < end; place++) {
       nodes[count] = nodeAt[place]!;

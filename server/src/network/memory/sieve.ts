@@ -30,7 +30,6 @@ export function slotsIn(lists: readonly Int32Array[]): number {
 export class Sieve {
   readonly #fields: Int32Array;
   readonly #conditions: Conditions;
-  #passing: Int32Array | undefined;
 
   constructor(
     fields: Int32Array,
@@ -40,6 +39,10 @@ export class Sieve {
   ) {
     this.#fields = fields;
     this.#conditions = conditions;
+  }
+
+  get hasShortlist(): boolean {
+    return this.#conditions.shortlists !== undefined;
   }
 
   passes(slot: number, degree: number): boolean {
@@ -52,10 +55,10 @@ export class Sieve {
     return fields[at + BIRTH_DAY]! >= earliest && fields[at + BIRTH_DAY]! <= latest;
   }
 
-  /** Every slot that passes at the 1st degree, if they can be found by testing no more than `effort` profiles. */
-  few(effort: number): Int32Array | undefined {
+  /** Every slot that passes at a degree, if they can be found by testing no more than `effort` profiles. */
+  few(degree: number, effort: number): Int32Array | undefined {
     const { shortlists } = this.#conditions;
-    if (this.#passing || !shortlists || slotsIn(shortlists) > effort) return this.#passing;
+    if (!shortlists || slotsIn(shortlists) > effort) return undefined;
     const slots = new Int32Array(slotsIn(shortlists));
     shortlists.reduce((at, list) => (slots.set(list, at), at + list.length), 0);
     const fields = this.#fields;
@@ -65,8 +68,11 @@ export class Sieve {
       // On its own, this loop's trips to memory overlap. It leaves 0 in place of an unlisted slot.
       for (let at = from; at < to; at++)
         slots[at]! &= (0 - fields[slots[at]! * WIDTH + VISIBLE_DEGREE]!) >> 31;
-      for (let at = from; at < to; at++) if (this.passes(slots[at]!, 1)) slots[count++] = slots[at]!;
+      for (let at = from; at < to; at++) if (this.passes(slots[at]!, degree)) slots[count++] = slots[at]!;
     }
-    return (this.#passing = slots.subarray(0, count));
+    const passing = slots.subarray(0, count);
+    // Degrees are asked for in rising order, and whoever fails one fails the next.
+    this.#conditions.shortlists = [passing];
+    return passing;
   }
 }

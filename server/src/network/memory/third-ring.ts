@@ -2,6 +2,7 @@ import { grown } from './grow';
 import type { Links } from './links';
 import { bitOf, setBit } from './node-set';
 import type { Podium } from './podium';
+import type { Rings } from './rings';
 import { Rows, Steps } from './rows';
 import type { Shares } from './shares';
 import type { Sieve } from './sieve';
@@ -10,6 +11,11 @@ import { Tally } from './tally';
 /** What testing a listed profile, and fetching a member's links, cost beside following one link. */
 const SIEVE_COST = 10;
 const ROW_COST = 20;
+
+function spreadCostOf(shares: Shares): number {
+  const { rings, budget } = shares;
+  return Math.min(shares.survey(), budget) + (rings.widen() - rings.secondStart) * ROW_COST;
+}
 
 /** Ranks the members three steps from a viewer, by the sum of the shares that reach them from the second ring. */
 export class ThirdRing {
@@ -23,26 +29,25 @@ export class ThirdRing {
   }
 
   rank(shares: Shares, podium: Podium, sieve: Sieve): void {
-    const { rings } = shares;
-    const leaving = shares.survey();
-    const spreadCost = Math.min(leaving, shares.budget) + (rings.widen() - rings.secondStart) * ROW_COST;
-    const few = sieve.few(spreadCost / SIEVE_COST);
-    if (few && few.length * ROW_COST <= spreadCost && this.#listHolders(podium, few) <= spreadCost)
+    const few = sieve.hasShortlist ? sieve.few(3, spreadCostOf(shares) / SIEVE_COST) : undefined;
+    if (few && this.#isCheaperByLinks(podium, few, spreadCostOf(shares)))
       return this.#offerByLinks(shares, podium, few, false);
 
-    const sought = this.#soughtBeyond(rings.near, podium, sieve, few);
+    const sought = this.#soughtBeyond(shares.rings, podium, sieve, few);
     const scoring = shares.listScoring();
     if (podium.ceiling > 0) this.#tally.offer(shares, sought, podium, podium.ceiling);
     if (podium.isFull) return;
 
-    if (leaving - scoring > shares.budget) return this.#offerUnscoredInOrder(shares, podium, sieve);
+    if (shares.survey() - scoring > shares.budget) return this.#offerUnscoredInOrder(shares, podium, sieve);
     shares.listAll();
     shares.fillIn();
     this.#tally.offer(shares, sought, podium, 0);
   }
 
   /** The set of those outside the rings who may hold a profile that passes. */
-  #soughtBeyond(near: Int32Array, { listings }: Podium, sieve: Sieve, few?: Int32Array): Int32Array {
+  #soughtBeyond(rings: Rings, { listings }: Podium, sieve: Sieve, few?: Int32Array): Int32Array {
+    rings.widen();
+    const { near } = rings;
     const sought = (this.#sought = grown(this.#sought, near.length));
     if (few) {
       sought.fill(0);
@@ -52,6 +57,10 @@ export class ThirdRing {
     const words = Math.min(holders.length, near.length);
     for (let word = 0; word < words; word++) sought[word] = holders[word]! & ~near[word]!;
     return sought;
+  }
+
+  #isCheaperByLinks(podium: Podium, few: Int32Array, spreadCost: number): boolean {
+    return few.length * ROW_COST <= spreadCost && this.#listHolders(podium, few) <= spreadCost;
   }
 
   /** Makes the candidates these profiles' holders. Returns what trying their links would cost. */

@@ -11,6 +11,11 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
+/** Whether several requests are waiting for the database at once. */
+export function isBusy(pool: pg.Pool): boolean {
+  return pool.totalCount - pool.idleCount > 1;
+}
+
 function send(client: pg.PoolClient, batch: Waiting[]): void {
   let unanswered = batch.length;
   let failed = false;
@@ -47,6 +52,9 @@ export function queryInBatches(pool: pg.Pool): Query {
 
   return (...args) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({ args, resolve, reject }) === 1) awaitConnection();
+      if (waiting.push({ args, resolve, reject }) > 1) return;
+      // On a busy server, the rest of this turn of the event loop brings more.
+      if (isBusy(pool)) setImmediate(awaitConnection);
+      else awaitConnection();
     });
 }

@@ -55,6 +55,18 @@ export function statement<Params extends object, Row>(
   return async (db, params) => (await run(db, params)).rows;
 }
 
+/** `statement` for few rows of many columns, which cost the driver less as one JSON value each. */
+export function wideStatement<Params extends object, Row>(
+  name: string,
+  build: (params: Placeholders<Params>) => SQL,
+): Statement<Params, Row> {
+  const run = statement<Params, { whole: Row }>(
+    name,
+    (params) => sql`select to_json(wide) as whole from (${build(params)}) wide`,
+  );
+  return async (db, params) => (await run(db, params)).map(({ whole }) => whole);
+}
+
 /** `statement` for Drizzle's query builder, which otherwise costs more than a simple query takes to run. */
 export function prepared<Params extends object, Row>(
   name: string,
