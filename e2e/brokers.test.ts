@@ -1,7 +1,8 @@
 import { api } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
-import { answerDialog, button, introduce, openFromMore, openTab, shownText } from './support/approaching';
+import { introduce } from './support/approaching';
+import { answerDialog, button, openFromMore, openTab, see } from './support/controls';
 import { SMALL_PHONE } from './support/matches';
 
 const stage = useStage();
@@ -21,14 +22,14 @@ async function circle() {
 
 async function openDesk(broker, options?) {
   const visit = await stage.signInAs(broker, options);
-  await openFromMore(visit, 'Broker dashboard');
+  await openFromMore(visit.page, 'Broker dashboard');
   return visit;
 }
 
 async function openIntroductions(person) {
   const visit = await stage.signInAs(person);
-  await openTab(visit, 'Interests');
-  await openTab(visit, 'Introductions');
+  await openTab(visit.page, 'Interests');
+  await openTab(visit.page, 'Introductions');
   return visit;
 }
 
@@ -40,34 +41,34 @@ test('acceptance 7: Send stays disabled without the vouch tick; with it, both si
   const [hers, his] = [await openIntroductions(asha), await openIntroductions(bharat)];
   const desk = await openDesk(devika);
 
-  await button(desk, 'New introduction').click();
-  await button(desk, /^Asha Kulkarni/).waitFor();
+  await button(desk.page, 'New introduction').click();
+  await button(desk.page, /^Asha Kulkarni/).waitFor();
   await desk.screenshot('composer-client');
-  await button(desk, /^Asha Kulkarni/).click();
-  await button(desk, /^Bharat, 28/).waitFor();
+  await button(desk.page, /^Asha Kulkarni/).click();
+  await button(desk.page, /^Bharat, 28/).waitFor();
   await desk.screenshot('composer-target');
-  await button(desk, /^Bharat, 28/).click();
+  await button(desk.page, /^Bharat, 28/).click();
   await desk.page
     .getByRole('textbox', { name: 'Note (optional)' })
     .fill('I have known both families for years.');
-  expect(await button(desk, 'Send').isDisabled()).toBe(true);
+  expect(await button(desk.page, 'Send').isDisabled()).toBe(true);
   await desk.screenshot('composer-unvouched');
   await vouchTick(desk).click();
-  await button(desk, 'Send').click();
+  await button(desk.page, 'Send').click();
 
-  for (const visit of [hers, his]) await button(visit, 'Vouched by Devika Joshi').waitFor();
+  for (const visit of [hers, his]) await button(visit.page, 'Vouched by Devika Joshi').waitFor();
   await his.screenshot('interests-introduction');
-  await button(hers, 'Accept Bharat').click();
-  await shownText(his, 'They accepted').waitFor();
-  await openTab(desk, 'Introductions');
-  await shownText(desk, /^Accepted$/).waitFor();
-  await shownText(desk, 'Not answered').waitFor();
+  await button(hers.page, 'Accept Bharat').click();
+  await see(his.page, 'They accepted');
+  await openTab(desk.page, 'Introductions');
+  await see(desk.page, /^Accepted$/);
+  await see(desk.page, 'Not answered');
   await desk.screenshot('desk-introductions');
 
-  await button(his, 'Accept Asha').click();
-  await answerDialog(his, 'Later');
-  await button(hers, 'Open chat with Bharat').waitFor();
-  await shownText(desk, 'No open introductions').waitFor();
+  await button(his.page, 'Accept Asha').click();
+  await answerDialog(his.page, 'Later');
+  await button(hers.page, 'Open chat with Bharat').waitFor();
+  await see(desk.page, 'No open introductions');
 });
 
 test('acceptance 8: disabling a broker rejects their new introduction and removes the pending one', async () => {
@@ -76,23 +77,23 @@ test('acceptance 8: disabling a broker rejects their new introduction and remove
   await devika.represent(charu);
   await introduce(devika, asha, bharat);
   const [phone, tablet] = [await openIntroductions(bharat), await openIntroductions(bharat)];
-  await button(tablet, 'Vouched by Devika Joshi').waitFor();
+  await button(tablet.page, 'Vouched by Devika Joshi').waitFor();
   const desk = await openDesk(devika);
-  await openTab(desk, 'Clients');
-  await button(desk, 'Introduce Charu').click();
-  await button(desk, /^Bharat, 28/).click();
+  await openTab(desk.page, 'Clients');
+  await button(desk.page, 'Introduce Charu').click();
+  await button(desk.page, /^Bharat, 28/).click();
   await vouchTick(desk).click();
 
-  await button(phone, 'Vouched by Devika Joshi').click();
-  await shownText(phone, 'matches made').waitFor();
+  await button(phone.page, 'Vouched by Devika Joshi').click();
+  await see(phone.page, 'matches made');
   await phone.screenshot('broker-card');
   await disableSwitch(phone).click();
-  await shownText(phone, 'Their 1 pending introduction or interest will be closed and hidden.').waitFor();
+  await see(phone.page, 'Their 1 pending introduction or interest will be closed and hidden.');
   await phone.screenshot('broker-disable');
-  await answerDialog(phone, 'Disable');
+  await answerDialog(phone.page, 'Disable');
 
-  await shownText(tablet, 'No introductions yet').waitFor();
-  await button(desk, 'Send').click();
+  await see(tablet.page, 'No introductions yet');
+  await button(desk.page, 'Send').click();
   await desk.page.getByRole('alert').getByText(TURNED_OFF, { exact: true }).waitFor();
   await desk.screenshot('composer-turned-off');
   expect(await bharat.inbox('introductions')).toEqual([]);
@@ -102,20 +103,20 @@ test('a broker disabled offline is off on that device at once, and on the server
   const { devika, asha, bharat } = await circle();
   await introduce(devika, asha, bharat);
   const hers = await openIntroductions(asha);
-  await button(hers, 'Vouched by Devika Joshi').waitFor();
-  await openFromMore(hers, 'Privacy & brokers');
+  await button(hers.page, 'Vouched by Devika Joshi').waitFor();
+  await openFromMore(hers.page, 'Privacy & brokers');
   await disableSwitch(hers).scrollIntoViewIfNeeded();
   await hers.context.setOffline(true);
 
   await disableSwitch(hers).click();
-  await shownText(hers, 'They will stop representing this profile.').waitFor();
-  await answerDialog(hers, 'Disable');
-  await shownText(hers, 'Applied on this device').waitFor();
+  await see(hers.page, 'They will stop representing this profile.');
+  await answerDialog(hers.page, 'Disable');
+  await see(hers.page, 'Applied on this device');
   expect(await disableSwitch(hers).isChecked()).toBe(true);
   await hers.screenshot('broker-switches');
-  await button(hers, 'Back').click();
-  await openTab(hers, 'Interests');
-  await shownText(hers, 'No introductions yet').waitFor();
+  await button(hers.page, 'Back').click();
+  await openTab(hers.page, 'Interests');
+  await see(hers.page, 'No introductions yet');
   expect(await hers.page.getByRole('tab', { name: /, \d/ }).count()).toBe(0);
 
   await hers.context.setOffline(false);
@@ -130,32 +131,32 @@ test('a request to a broker stays hidden from its target until the broker vouche
   await asha.sync(devika);
   const [hers, desk] = [await stage.signInAs(asha), await openDesk(devika)];
 
-  await button(hers, /^Bharat, 28/).click();
-  await button(hers, 'Ask a broker to introduce').click();
+  await button(hers.page, /^Bharat, 28/).click();
+  await button(hers.page, 'Ask a broker to introduce').click();
   await hers.page.getByRole('radio', { name: /^Devika Joshi/ }).click();
-  await shownText(hers, 'Asking also approves Devika Joshi as a broker').waitFor();
+  await see(hers.page, 'Asking also approves Devika Joshi as a broker');
   await hers.page.getByRole('textbox', { name: /Note for the broker/ }).fill('Do you know his parents well?');
   await hers.screenshot('ask-broker');
-  await button(hers, 'Approve and ask').click();
-  await shownText(hers, 'A broker has been asked').waitFor();
-  await button(hers, 'Back').click();
-  await openTab(hers, 'Interests');
-  await openTab(hers, 'Sent');
-  await shownText(hers, 'With the broker').waitFor();
+  await button(hers.page, 'Approve and ask').click();
+  await see(hers.page, 'A broker has been asked');
+  await button(hers.page, 'Back').click();
+  await openTab(hers.page, 'Interests');
+  await openTab(hers.page, 'Sent');
+  await see(hers.page, 'With the broker');
   await hers.screenshot('interests-request');
   expect(await bharat.inbox()).toEqual([]);
 
-  await shownText(desk, 'Do you know his parents well?').waitFor();
+  await see(desk.page, 'Do you know his parents well?');
   await desk.screenshot('desk-today');
-  await button(desk, 'Vouch for Asha and Bharat').click();
+  await button(desk.page, 'Vouch for Asha and Bharat').click();
   await desk.page.getByRole('textbox', { name: 'Note (optional)' }).fill('A kind family.');
-  expect(await button(desk, 'Send').isDisabled()).toBe(true);
+  expect(await button(desk.page, 'Send').isDisabled()).toBe(true);
   await vouchTick(desk).click();
   await desk.screenshot('desk-vouch');
-  await button(desk, 'Send').click();
+  await button(desk.page, 'Send').click();
 
-  await button(hers, 'Vouched by Devika Joshi').waitFor();
-  await shownText(desk, 'No request is waiting for you.').waitFor();
+  await button(hers.page, 'Vouched by Devika Joshi').waitFor();
+  await see(desk.page, 'No request is waiting for you.');
   expect(await bharat.inbox()).toMatchObject([{ note: 'A kind family.', broker: { name: 'Devika Joshi' } }]);
 });
 
@@ -164,15 +165,15 @@ test('a side that the other may not see yet is veiled, and a withdrawn introduct
   await bharat.call(api.updatePrivacy, { params: { id: bharat.profileId }, body: { visibleDegree: 1 } });
   await introduce(devika, asha, bharat, 'Bharat is a family friend.');
   const hers = await openIntroductions(asha);
-  await shownText(hers, 'Shown in full once they accept').waitFor();
+  await see(hers.page, 'Shown in full once they accept');
   expect(await hers.page.getByText('Bharat').count()).toBe(0);
   await hers.screenshot('interests-veiled');
 
   const desk = await openDesk(devika);
-  await button(desk, /Open introductions/).click();
-  await button(desk, 'Withdraw: Asha and Bharat').click();
-  await answerDialog(desk, 'Withdraw');
-  await shownText(hers, /^No longer available$/).waitFor();
+  await button(desk.page, /Open introductions/).click();
+  await button(desk.page, 'Withdraw: Asha and Bharat').click();
+  await answerDialog(desk.page, 'Withdraw');
+  await see(hers.page, /^No longer available$/);
   await hers.screenshot('interests-gone');
 });
 
@@ -181,20 +182,20 @@ test('a broker acting for a client introduces them from a profile, and can filte
   const farhan = await world.join('Farhan', 'male', { city: 'Nashik' });
   await devika.sync(asha, bharat, farhan);
   const desk = await stage.signInAs(devika, SMALL_PHONE);
-  await button(desk, /^Bharat, 28/).click();
-  await button(desk, 'Introduce').waitFor();
+  await button(desk.page, /^Bharat, 28/).click();
+  await button(desk.page, 'Introduce').waitFor();
   await desk.screenshot('profile-for-client-small');
-  await button(desk, 'Introduce').click();
-  await button(desk, 'Change Bharat').click();
+  await button(desk.page, 'Introduce').click();
+  await button(desk.page, 'Change Bharat').click();
 
-  await button(desk, 'Filters').click();
+  await button(desk.page, 'Filters').click();
   await desk.page.getByRole('textbox', { name: 'City' }).fill('Nashik');
-  await button(desk, 'View the profile of Bharat').waitFor({ state: 'detached' });
-  await answerDialog(desk, 'Close');
-  await button(desk, /^Farhan, 28/).click();
+  await button(desk.page, 'View the profile of Bharat').waitFor({ state: 'detached' });
+  await answerDialog(desk.page, 'Close');
+  await button(desk.page, /^Farhan, 28/).click();
   await vouchTick(desk).click();
   await desk.screenshot('composer-small');
-  await button(desk, 'Send').click();
+  await button(desk.page, 'Send').click();
   await eventually(async () => (await farhan.inbox('introductions')).length === 1);
 });
 
@@ -209,14 +210,14 @@ test('a broker who holds both profiles is told why, and offered an invite instea
     await devika.publish(gender, { displayName, relation: 'friend', role: 'broker', ...subject });
   }
   const desk = await openDesk(devika);
-  await openTab(desk, 'Clients');
-  await button(desk, 'Introduce Isha').click();
-  await openTab(desk, 'Other clients');
-  await button(desk, /^Kabir, 28/).click();
+  await openTab(desk.page, 'Clients');
+  await button(desk.page, 'Introduce Isha').click();
+  await openTab(desk.page, 'Other clients');
+  await button(desk.page, /^Kabir, 28/).click();
 
-  await shownText(desk, 'one person cannot accept for both').waitFor();
-  await button(desk, 'Invite one to claim').waitFor();
-  expect(await button(desk, 'Send').count()).toBe(0);
+  await see(desk.page, 'one person cannot accept for both');
+  await button(desk.page, 'Invite one to claim').waitFor();
+  expect(await button(desk.page, 'Send').count()).toBe(0);
   await desk.screenshot('composer-same-holder');
 });
 
@@ -228,29 +229,29 @@ test('clients are paged and searched, for both sides of an introduction, on a sm
     await devika.publish('female', { displayName, relation: 'friend', role: 'broker', ...subject });
   }
   const desk = await openDesk(devika, SMALL_PHONE);
-  await button(desk, /^31\s*Clients/).waitFor();
+  await button(desk.page, /^31\s*Clients/).waitFor();
   await desk.screenshot('desk-today-small');
-  await button(desk, /^31\s*Clients/).click();
-  await shownText(desk, /^Approved$/).waitFor();
+  await button(desk.page, /^31\s*Clients/).click();
+  await see(desk.page, /^Approved$/);
   await desk.screenshot('desk-clients-small');
 
   await desk.page.mouse.move(160, 400);
   await eventually(async () => {
     await desk.page.mouse.wheel(0, 1500);
-    return button(desk, /^Introduce .* 39$/).count();
+    return button(desk.page, /^Introduce .* 39$/).count();
   });
   await desk.page.getByRole('textbox', { name: 'Search by name or city' }).fill('  asha ');
-  await button(desk, 'Introduce Asha Kulkarni').waitFor();
-  await eventually(async () => (await button(desk, /^Introduce /).count()) === 1);
+  await button(desk.page, 'Introduce Asha Kulkarni').waitFor();
+  await eventually(async () => (await button(desk.page, /^Introduce /).count()) === 1);
 
   await devika.represent(bharat);
-  await button(desk, 'Introduce Asha Kulkarni').click();
-  await openTab(desk, 'Other clients');
+  await button(desk.page, 'Introduce Asha Kulkarni').click();
+  await openTab(desk.page, 'Other clients');
   await desk.page.getByRole('textbox', { name: 'Search by name or city' }).fill('rao');
-  await button(desk, /^Bharat Rao/).click();
-  await button(desk, /^Asha Kulkarni, 28/).waitFor();
+  await button(desk.page, /^Bharat Rao/).click();
+  await button(desk.page, /^Asha Kulkarni, 28/).waitFor();
   await vouchTick(desk).click();
-  await button(desk, 'Send').click();
+  await button(desk.page, 'Send').click();
   await eventually(async () => (await bharat.inbox('introductions')).length === 1);
 });
 
@@ -259,12 +260,12 @@ test('switching broker mode off says what it closes, and switching on brings the
   await introduce(devika, asha, bharat);
   const desk = await openDesk(devika);
   await desk.page.getByRole('switch', { name: /^Broker mode/ }).click();
-  await shownText(desk, 'Your 1 open introduction or interest will close.').waitFor();
-  await answerDialog(desk, 'Switch off');
-  await button(desk, 'Switch on broker mode').waitFor();
+  await see(desk.page, 'Your 1 open introduction or interest will close.');
+  await answerDialog(desk.page, 'Switch off');
+  await button(desk.page, 'Switch on broker mode').waitFor();
   await desk.screenshot('desk-off');
   expect(await bharat.inbox('introductions')).toMatchObject([{ state: 'closed' }]);
 
-  await button(desk, 'Switch on broker mode').click();
-  await button(desk, /^1\s*Clients/).waitFor();
+  await button(desk.page, 'Switch on broker mode').click();
+  await button(desk.page, /^1\s*Clients/).waitFor();
 });

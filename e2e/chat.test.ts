@@ -4,16 +4,15 @@ import { eventually, useStage } from './support';
 import {
   acquaintances,
   bubble,
-  button,
   composer,
   couple,
   openChat,
-  openTab,
   say,
   send,
   shownOrder,
   storedBodies,
 } from './support/chatting';
+import { button, openTab } from './support/controls';
 
 const stage = useStage();
 const { world } = stage;

@@ -2,8 +2,8 @@ import { api } from '@matchmaking/contract';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { useStage, type Person } from './support';
-import { openFromMore, openTab } from './support/chatting';
-import { answerPrivacyQuestions, choose, pasteContacts, press, see } from './support/joining';
+import { openFromMore, openTab, press, see } from './support/controls';
+import { answerPrivacyQuestions, choose, pasteContacts } from './support/joining';
 
 const stage = useStage();
 const { world } = stage;
@@ -47,7 +47,9 @@ test('acceptance 3: after a sync, a contact is 1st degree and their contact is 2
 
   await press(page, 'Add my contacts');
   await visit.screenshot('contacts-import');
-  await pasteContacts(page, `Cousin Balu, 020 2612 3456, ${bala.phone.slice(3)}\nGas booking 1906`);
+  await visit.screenshotWhileWaiting('contacts-syncing', '**/contacts/sync', () =>
+    pasteContacts(page, `Cousin Balu, 020 2612 3456, ${bala.phone.slice(3)}\nGas booking 1906`),
+  );
   await see(page, '1 member found');
   await see(page, 'No mobile number in: Gas booking 1906');
   await visit.screenshot('contacts-found');

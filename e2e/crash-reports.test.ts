@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
 import { couple, openChat, send } from './support/chatting';
+import { openTab, press, see } from './support/controls';
 
 const stage = useStage();
 const { world } = stage;
@@ -35,4 +36,18 @@ test('a crash report from the real Sentry client holds no number, token, name or
 
   // The error thrown here is the only one: a report that cannot be delivered is dropped silently.
   expect(faults.splice(0)).toEqual([expect.stringContaining('RangeError')]);
+});
+
+test('a screen that crashes says so, and can be tried again', async () => {
+  const visit = await stage.signInAs((await couple(world)).asha);
+  const { page, faults } = visit;
+  await see(page, 'Ravi, 28');
+  await page.evaluate(`Number.prototype.toLocaleString = () => { throw new RangeError('On purpose'); }; 0`);
+  await openTab(page, 'Network');
+  await see(page, 'This screen ran into a problem.');
+  await page.evaluate('delete Number.prototype.toLocaleString');
+  await visit.screenshot('crashed');
+  await press(page, 'Try again');
+  await see(page, 'Ravi, 28');
+  expect(faults.splice(0).join()).toContain('On purpose');
 });

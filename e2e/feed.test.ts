@@ -1,18 +1,14 @@
 import { api } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { bornAgo, eventually, useStage } from './support';
-import { button, openFromMore } from './support/chatting';
+import { button, field, openFromMore, radio, shown, untilSheetCloses } from './support/controls';
 import {
   card,
   clippedLabels,
   connector,
-  field,
   namesShown,
   pictured,
-  radio,
-  shown,
   SMALL_PHONE,
-  untilSheetCloses,
   ZOOMED_PHONE,
 } from './support/matches';
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { useStage } from './support';
-import { answerPrivacyQuestions, choose, pasteContacts, press, see, signUp } from './support/joining';
+import { answerPrivacyQuestions, choose, pasteContacts, signUp } from './support/joining';
+import { press, see } from './support/controls';
 
 const stage = useStage();
 const { world } = stage;

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { members } from '../server/src/members/tables';
 import { transact } from '../server/src/platform/work';
 import { bornAgo, useStage } from './support';
-import { askForCode, fillAgeGate, press, see, signIn, signUp } from './support/joining';
+import { askForCode, fillAgeGate, signIn, signUp } from './support/joining';
+import { press, see } from './support/controls';
 
 const stage = useStage();
 const { world } = stage;

@@ -1,7 +1,8 @@
 import { api, LIMITS } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
-import { answerDialog, button, openTab, sendInterest, shownText } from './support/approaching';
+import { sendInterest } from './support/approaching';
+import { answerDialog, button, openTab, see } from './support/controls';
 import { pictured, SMALL_PHONE } from './support/matches';
 
 const stage = useStage();
@@ -18,42 +19,42 @@ async function acquaintances() {
 }
 
 async function openInterestForm(visit, name) {
-  await button(visit, new RegExp(`^${name}, 28`)).click();
-  await button(visit, 'Send interest').click();
-  await shownText(visit, /interests left today/).waitFor();
+  await button(visit.page, new RegExp(`^${name}, 28`)).click();
+  await button(visit.page, 'Send interest').click();
+  await see(visit.page, /interests left today/);
 }
 
 test('an interest arrives live with its note, and accepting it leads into the chat', async () => {
   const { asha, bharat } = await acquaintances();
   const [hers, his] = [await stage.signInAs(asha), await stage.signInAs(bharat)];
-  await openTab(his, 'Interests');
-  await shownText(his, 'No interests received yet').waitFor();
+  await openTab(his.page, 'Interests');
+  await see(his.page, 'No interests received yet');
   await his.screenshot('interests-empty');
 
   await openInterestForm(hers, 'Bharat');
-  await shownText(hers, '20 of 20 interests left today. Resets at 12:00 am.').waitFor();
+  await see(hers.page, '20 of 20 interests left today. Resets at 12:00 am.');
   const note = hers.page.getByRole('textbox', { name: 'Note (optional)' });
   await note.fill('x'.repeat(LIMITS.noteLength + 1));
-  await button(hers, 'Send interest').click();
-  await shownText(hers, 'A note can be at most 500 characters.').waitFor();
+  await button(hers.page, 'Send interest').click();
+  await see(hers.page, 'A note can be at most 500 characters.');
   await note.fill('We both read on trains. Our families know each other from Pune.');
-  await button(hers, 'Back').click();
-  await button(hers, 'Send interest').click();
+  await button(hers.page, 'Back').click();
+  await button(hers.page, 'Send interest').click();
   expect(await note.inputValue()).toContain('We both read on trains');
   await hers.screenshot('interest-send');
-  await button(hers, 'Send interest').click();
-  await shownText(hers, 'Waiting for Bharat to answer').waitFor();
+  await button(hers.page, 'Send interest').click();
+  await see(hers.page, 'Waiting for Bharat to answer');
 
-  await shownText(his, 'We both read on trains').waitFor();
-  await shownText(his, '30 days left').waitFor();
+  await see(his.page, 'We both read on trains');
+  await see(his.page, '30 days left');
   await his.page.getByRole('tab', { name: 'Received, 1' }).waitFor();
   await his.screenshot('interests-received');
-  await button(his, 'Accept Asha').click();
-  await shownText(his, 'You can now chat with Asha').waitFor();
+  await button(his.page, 'Accept Asha').click();
+  await see(his.page, 'You can now chat with Asha');
   await his.screenshot('interest-accepted');
-  await answerDialog(his, 'Open chat');
+  await answerDialog(his.page, 'Open chat');
   await his.page.getByRole('textbox', { name: /message/i }).waitFor();
-  await button(hers, 'Open chat').waitFor();
+  await button(hers.page, 'Open chat').waitFor();
 });
 
 test('declining and withdrawing each ask first, and the other side sees the result', async () => {
@@ -63,20 +64,20 @@ test('declining and withdrawing each ask first, and the other side sees the resu
   await sendInterest(asha, bharat);
   await sendInterest(asha, chetan);
   const [hers, his] = [await stage.signInAs(asha), await stage.signInAs(bharat)];
-  await openTab(hers, 'Interests');
-  await openTab(hers, 'Sent');
+  await openTab(hers.page, 'Interests');
+  await openTab(hers.page, 'Sent');
 
-  await openTab(his, 'Interests');
-  await button(his, 'Decline Asha').click();
-  await shownText(his, 'cannot approach this profile again for 90 days').waitFor();
-  await answerDialog(his, 'Decline');
-  await shownText(his, 'You declined').waitFor();
-  await shownText(hers, /^Declined$/).waitFor();
+  await openTab(his.page, 'Interests');
+  await button(his.page, 'Decline Asha').click();
+  await see(his.page, 'cannot approach this profile again for 90 days');
+  await answerDialog(his.page, 'Decline');
+  await see(his.page, 'You declined');
+  await see(hers.page, /^Declined$/);
   await hers.screenshot('interests-sent');
 
-  await button(hers, 'Withdraw: Chetan').click();
-  await answerDialog(hers, 'Withdraw');
-  await shownText(hers, /^Withdrawn$/).waitFor();
+  await button(hers.page, 'Withdraw: Chetan').click();
+  await answerDialog(hers.page, 'Withdraw');
+  await see(hers.page, /^Withdrawn$/);
   expect((await chetan.inbox()).map(({ state }) => state)).toEqual(['withdrawn']);
 });
 
@@ -87,25 +88,25 @@ test('a sender can be blocked from their row even after withdrawing and hiding, 
     occupation: 'Senior research officer in marine biology',
   });
   await sender.sync(bharat);
-  const { id } = await sendInterest(
+  const id = await sendInterest(
     sender,
     bharat,
     'Our grandmothers were at school together, and mine still talks of it.',
   );
   const his = await stage.signInAs(bharat, SMALL_PHONE);
-  await openTab(his, 'Interests');
-  await button(his, 'Accept Venkatalakshmi').waitFor();
+  await openTab(his.page, 'Interests');
+  await button(his.page, 'Accept Venkatalakshmi').waitFor();
   await his.screenshot('interests-small');
 
-  await button(his, 'Report or block Venkatalakshmi').waitFor();
+  await button(his.page, 'Report or block Venkatalakshmi').waitFor();
   await sender.call(api.updatePrivacy, { params: { id: sender.profileId }, body: { visibleDegree: 0 } });
   await sender.call(api.withdrawInterest, { params: { id } });
-  await button(his, 'Report or block this member').waitFor();
+  await button(his.page, 'Report or block this member').waitFor();
   await his.screenshot('interests-sender-gone');
-  await button(his, 'Report or block this member').click();
-  await button(his, /^Block this member/).click();
-  await answerDialog(his, 'Block');
-  await shownText(his, 'No interests received yet').waitFor();
+  await button(his.page, 'Report or block this member').click();
+  await button(his.page, /^Block this member/).click();
+  await answerDialog(his.page, 'Block');
+  await see(his.page, 'No interests received yet');
 });
 
 test('an interest that would cross a pending one leads to that one, and accepts nothing', async () => {
@@ -114,10 +115,10 @@ test('an interest that would cross a pending one leads to that one, and accepts 
   await openInterestForm(hers, 'Bharat');
   await sendInterest(bharat, asha);
 
-  await shownText(hers, 'Bharat got there first').waitFor();
+  await see(hers.page, 'Bharat got there first');
   await hers.screenshot('interest-crossed');
-  await button(hers, 'See their interest').click();
-  await shownText(hers, 'Waiting for you').waitFor();
+  await button(hers.page, 'See their interest').click();
+  await see(hers.page, 'Waiting for you');
   expect((await asha.inbox()).map(({ state }) => state)).toEqual(['pending']);
 });
 
@@ -127,17 +128,17 @@ test('an interest written offline waits as "Not sent – retry", then goes once'
   await openInterestForm(hers, 'Bharat');
   await hers.context.setOffline(true);
   await hers.page.getByRole('textbox', { name: 'Note (optional)' }).fill('Written on the train');
-  await button(hers, 'Send interest').click();
-  await button(hers, 'Not sent – retry').waitFor();
-  await button(hers, 'Back').click();
-  await openTab(hers, 'Interests');
-  await shownText(hers, 'Interest to Bharat').waitFor();
+  await button(hers.page, 'Send interest').click();
+  await button(hers.page, 'Not sent – retry').waitFor();
+  await button(hers.page, 'Back').click();
+  await openTab(hers.page, 'Interests');
+  await see(hers.page, 'Interest to Bharat');
   await hers.screenshot('interests-unsent');
 
   await hers.context.setOffline(false);
   await eventually(async () => (await bharat.inbox()).length > 0);
   expect(await bharat.inbox()).toMatchObject([{ note: 'Written on the train' }]);
-  await button(hers, 'Not sent – retry').waitFor({ state: 'hidden' });
+  await button(hers.page, 'Not sent – retry').waitFor({ state: 'hidden' });
 });
 
 test('acceptance 6: a 21st interest on the same day is refused with a daily limit message', async () => {
@@ -156,8 +157,8 @@ test('acceptance 6: a 21st interest on the same day is refused with a daily limi
 
   const hers = await stage.signInAs(asha);
   await openInterestForm(hers, 'Zubin');
-  await shownText(hers, '0 of 20 interests left today').waitFor();
-  await button(hers, 'Send interest').click();
+  await see(hers.page, '0 of 20 interests left today');
+  await button(hers.page, 'Send interest').click();
   await hers.page.getByRole('alert').getByText('The daily limit of 20 interests has been reached').waitFor();
   await hers.screenshot('interest-daily-limit');
   expect(await zubin.inbox()).toEqual([]);

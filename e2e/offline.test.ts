@@ -4,17 +4,15 @@ import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
 import {
   bubble,
-  button,
   couple,
   openChat,
-  openFromMore,
-  openTab,
   say,
   send,
   shownOrder,
   storedBodies,
   untilStored,
 } from './support/chatting';
+import { button, openFromMore, openTab } from './support/controls';
 import { Line } from './support/line';
 
 const stage = useStage();

@@ -1,8 +1,9 @@
 import { api } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
-import { acquaintances, button, openFromMore } from './support/chatting';
-import { field, radio, shown, SMALL_PHONE } from './support/matches';
+import { acquaintances } from './support/chatting';
+import { button, field, openFromMore, radio, shown } from './support/controls';
+import { SMALL_PHONE } from './support/matches';
 
 const stage = useStage();
 const { world } = stage;

@@ -1,8 +1,8 @@
 import { api } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { bornAgo, useStage } from './support';
-import { button } from './support/chatting';
-import { card, connector, pictured, portrait, shown, SMALL_PHONE } from './support/matches';
+import { button, shown } from './support/controls';
+import { card, connector, pictured, portrait, SMALL_PHONE } from './support/matches';
 
 const stage = useStage();
 const { world } = stage;

@@ -3,8 +3,8 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { bornAgo, eventually, useStage, type Person } from './support';
-import { button, openFromMore, openTab } from './support/chatting';
-import { field, pictured, portrait, radio, shown, SMALL_PHONE, untilSheetCloses } from './support/matches';
+import { button, field, openFromMore, openTab, radio, shown, untilSheetCloses } from './support/controls';
+import { pictured, portrait, SMALL_PHONE } from './support/matches';
 
 const stage = useStage();
 const { world } = stage;
@@ -124,7 +124,9 @@ test('unusable files are named, and an upload that fails is kept for another try
   await button(page, 'Save changes').click();
   await button(page, 'Photo 1, Not sent').waitFor();
   await visit.screenshot('editor-upload-failed');
-  await button(page, 'Try the photos again').click();
+  await visit.screenshotWhileWaiting('editor-uploading', '**/photos', () =>
+    button(page, 'Try the photos again').click(),
+  );
   await shown(page, 'Changes saved.').waitFor();
   const { photoIds } = await onlyProfileOf(asha);
   expect(photoIds).toHaveLength(1);

@@ -4,7 +4,8 @@ import { beforeAll, expect, test } from 'vitest';
 import { transact } from '../server/src/platform/work';
 import { addGiftCard, loadCodes } from '../server/src/rewards/catalogue';
 import { useStage, type Person } from './support';
-import { button, introducedCouple, openChat, openFromMore, say } from './support/chatting';
+import { introducedCouple, openChat, say } from './support/chatting';
+import { button, openFromMore } from './support/controls';
 import { signIn } from './support/joining';
 
 const stage = useStage();

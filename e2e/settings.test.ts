@@ -1,16 +1,8 @@
 import { api } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
-import {
-  bubble,
-  button,
-  couple,
-  openChat,
-  openFromMore,
-  openTab,
-  say,
-  untilStored,
-} from './support/chatting';
+import { bubble, couple, openChat, say, untilStored } from './support/chatting';
+import { button, openFromMore, openTab } from './support/controls';
 
 const GRIEVANCE_CONTACT = 'Grievance Officer, grievances@example.org';
 const stage = useStage({ GRIEVANCE_CONTACT });

@@ -1,16 +1,8 @@
 import { api } from '@matchmaking/contract';
 import { expect, test } from 'vitest';
 import { eventually, useStage } from './support';
-import {
-  bubble,
-  button,
-  couple,
-  openChat,
-  openFromMore,
-  send,
-  storedBodies,
-  untilStored,
-} from './support/chatting';
+import { bubble, couple, openChat, send, storedBodies, untilStored } from './support/chatting';
+import { button, openFromMore } from './support/controls';
 
 const stage = useStage();
 

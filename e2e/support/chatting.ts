@@ -2,6 +2,7 @@ import { api } from '@matchmaking/contract';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { eventually, type Person, type World } from '../../server/tests/support';
+import { button, openTab } from './controls';
 
 /** Asha and Ravi, who have saved each other's numbers. */
 export async function acquaintances(world: World) {
@@ -47,17 +48,8 @@ export async function storedBodies(person: Person, id: string) {
   return (await person.list(api.messages, { params: { id } })).map(({ body }) => body).reverse();
 }
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 export const bubble = (page: Page, text: string) => page.getByRole('listitem').filter({ hasText: text });
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
-
-export async function openFromMore(page: Page, name: string) {
-  await openTab(page, 'More');
-  await button(page, new RegExp(`^${name}`)).click();
-}
 
 export async function openChat(page: Page, name: string) {
   await openTab(page, 'Chats');

@@ -1,11 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { Person } from '../../server/tests/support';
-import { button } from './chatting';
-import { shown } from './matches';
-
-export const press = (page: Page, name: string | RegExp) => button(page, name).click();
-
-export const see = (page: Page, text: string | RegExp) => shown(page, text).first().waitFor();
+import { press } from './controls';
 
 export async function askForCode(page: Page, person: Person) {
   await press(page, 'Continue with your number');

@@ -54,8 +54,3 @@ export const clippedLabels = (page: Page) =>
     .evaluateAll((texts) =>
       texts.filter((one) => one.scrollWidth > one.clientWidth).map((one) => one.textContent),
     );
-
-export const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
-export const untilSheetCloses = (page: Page) => page.getByRole('dialog').waitFor({ state: 'detached' });

@@ -2,9 +2,9 @@ import { packageFile } from '../../server/src/package-files';
 import type { AxeResults } from 'axe-core';
 import axe from 'axe-core';
 import { api } from '@matchmaking/contract';
-import type { BrowserContext, Page } from 'playwright-core';
+import type { BrowserContext, Page, Route } from 'playwright-core';
 import { expect } from 'vitest';
-import type { Person } from '../../server/tests/support';
+import { eventually, type Person } from '../../server/tests/support';
 
 const SMALLEST_TARGET = 44;
 const CONTROLS = `a[href], button, input, select, summary, textarea, ${['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'].map((role) => `[role=${role}]`).join()}`;
@@ -59,6 +59,16 @@ export class Visit {
       );
     expect.soft(findings, `accessibility of ${name}`).toEqual([]);
     expect.soft(await this.#smallControls(), `targets of ${name}`).toEqual([]);
+  }
+
+  /** Holds back the next request that matches, and takes the screenshot while the app waits for it. */
+  async screenshotWhileWaiting(name: string, url: string, act: () => Promise<unknown>) {
+    const held: Route[] = [];
+    await this.page.route(url, (route) => void held.push(route), { times: 1 });
+    await act();
+    const request = await eventually(() => held[0], `a request to ${url}`);
+    await this.screenshot(name);
+    await request.continue();
   }
 
   #smallControls() {
