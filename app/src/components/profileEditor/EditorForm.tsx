@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { t } from '../../i18n';
-import { AppText, ProgressBar, Screen, Stack, UnsentWrites } from '../common';
+import { ProgressBar, Screen, Stack, UnsentWrites } from '../common';
 import { describeRole } from '../profiles/profileRole';
 import { BackgroundFields } from './BackgroundFields';
 import { BasicFields } from './BasicFields';
@@ -28,9 +28,6 @@ export function EditorForm(subject: EditorSubject): ReactElement {
     return (
       <Screen {...header} key="uploading">
         <Stack grow justify="center">
-          <AppText variant="heading" center>
-            {t('profiles.photos.uploading')}
-          </AppText>
           <ProgressBar label={t('profiles.photos.uploading')} {...saving.uploads} />
         </Stack>
       </Screen>
