@@ -132,16 +132,17 @@ function act(plain: PlainNetwork, made: Value<typeof change>) {
 
 describe('the network in memory', () => {
   it('equals a breadth-first search after every change, with feeds in the same order', () => {
-    const steps = fc.array(fc.tuple(change, query), { minLength: 10, maxLength: 40 });
+    const steps = fc.array(fc.tuple(change, query, fc.boolean()), { minLength: 10, maxLength: 40 });
     const property = fc.property(start, steps, (first, history) => {
       const plain = plainFrom(first);
       const graph = built(plain);
-      for (const [made, asked] of history) {
+      for (const [made, asked, isExpected] of history) {
         const touched = act(plain, made);
         graph.apply(
           touched.map((one) => stateOf(plain, one)),
           listingsOf(plain, touched),
         );
+        if (isExpected) graph.prepare(asked.viewer, asked.wish);
         expect(allProposals(graph, asked)).toEqual(plain.feed(asked.viewer, asked.wish, asked.alsoSeenBy));
         expectSamePaths(graph, plain, asked.viewer);
       }

@@ -14,6 +14,8 @@ import { ThirdRing } from './third-ring';
 const DEGREES = [1, 2, 3] as const;
 /** How many links may be followed to rank one viewer's third ring. Only hubs reach it. */
 const RANKING_BUDGET = 1_000_000;
+/** With this many, the second ring is costly and seldom needed. */
+const LINKS_TO_FILL_A_PAGE = 500;
 /** A request comes back to its viewer's rings after each query, and a delegate's to a second member's too. */
 export const VIEWERS_KEPT = 4;
 
@@ -53,9 +55,11 @@ export class MemoryGraph implements Graph {
   /** Does the part of a search that does not depend on whom the acting profile seeks. */
   prepare(viewer: number, filters: FeedFilters): void {
     const shares = this.#around(viewer);
-    if (FACETS.some((facet) => filters[facet])) shares.survey();
+    const { rings } = shares;
+    if (filters.degree ? filters.degree === 1 : rings.secondStart > LINKS_TO_FILL_A_PAGE) rings.widen(1);
+    else if (FACETS.some((facet) => filters[facet])) shares.survey();
     else if (filters.degree === 3) shares.listScoring();
-    else shares.rings.widen();
+    else rings.widen();
   }
 
   degreesFrom(viewer: number, targets: readonly number[]): (Degree | null)[] {
@@ -110,7 +114,7 @@ export class MemoryGraph implements Graph {
 }
 
 function offerRing(rings: Rings, podium: Podium, sieve: Sieve): void {
-  const end = rings.widen();
+  const end = rings.widen(podium.degree);
   const { near, nodeAt, strength, firstStart, secondStart } = rings;
   const [from, to] = podium.degree === 1 ? [firstStart, secondStart] : [secondStart, end];
   const few = sieve.few(podium.degree, to - from);

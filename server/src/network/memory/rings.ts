@@ -22,7 +22,8 @@ export class Rings {
   /** Changes whenever the rings are drawn anew. */
   edition = 0;
   #end = 0;
-  #hasSecond = false;
+  /** The last ring whose members and strengths are known. */
+  #weighed = 0;
   #viewer: number | undefined;
   /** A hash table of places, with 0 in its free cells. Unlike an array by node, it stays in the cache. */
   #places: Int32Array = new Int32Array(0);
@@ -64,16 +65,18 @@ export class Rings {
     for (let at = 0; at < ties.length; at++) this.#add(ties[at]! >> TIE_SHIFT);
     this.secondStart = this.#end;
     this.#viewer = viewer;
-    this.#hasSecond = false;
+    this.#weighed = 0;
     this.edition++;
   }
 
-  /** Finds the second ring, and the strengths of both. Returns the place after its last. */
-  widen(): number {
-    if (this.#hasSecond) return this.#end;
+  /** Finds the members and strengths up to a ring. Returns the place after the last that is known. */
+  widen(ring = 2): number {
+    if (this.#weighed >= ring) return this.#end;
     const { links, near, nodeAt, strength, firstStart, secondStart } = this;
     const { pool, start, linkCount } = links;
     const [steps, lastStep] = [this.#steps, this.#lastStep];
+    strength.fill(0, 0, secondStart);
+    lastStep.fill(0, 0, secondStart);
 
     let step = 2;
     for (let via = firstStart; via < secondStart; via++) {
@@ -81,7 +84,9 @@ export class Rings {
       const weight = links.weight(connector);
       for (let at = start[connector]!, stop = at + linkCount[connector]!; at < stop; at++) {
         const node = pool[at]! >> TIE_SHIFT;
-        const place = bitOf(near, node) ? this.placeOf(node) : this.#add(node);
+        const isNear = bitOf(near, node);
+        if (ring === 1 && !isNear) continue;
+        const place = isNear ? this.placeOf(node) : this.#add(node);
         if (weight === 0) continue;
         strength[place]! += weight;
         steps[step] = connector;
@@ -90,7 +95,7 @@ export class Rings {
         step += 2;
       }
     }
-    this.#hasSecond = true;
+    this.#weighed = ring;
     return this.#end;
   }
 
@@ -115,7 +120,7 @@ export class Rings {
   degreeOf(node: number): Degree | null {
     if (node >= this.links.size || node === this.#viewer) return null;
     if (bitOf(this.near, node)) return this.placeOf(node) < this.secondStart ? 1 : 2;
-    if (!this.#hasSecond && this.linksToNear(node)) return 2;
+    if (this.#weighed < 2 && this.linksToNear(node)) return 2;
     this.widen();
     return this.linksToNear(node) ? 3 : null;
   }
