@@ -133,6 +133,7 @@ test('a block made offline applies at once, and is sent before what was queued e
   await page.getByText('This chat is closed.').filter({ visible: true }).waitFor();
   await page.reload();
   await page.getByText('No profiles in your network yet').waitFor();
+  await offlineBar(page).waitFor();
 
   line.mend();
   await openChat(page, 'Closed chat');

@@ -20,6 +20,8 @@ export const socket: Socket<ServerEvents, ClientEvents> = io(settings.apiUrl, {
   autoConnect: false,
   // Long polling would need every request to reach the same server process.
   transports: ['websocket'],
+  // Queued messages wait this long behind a handshake that stalls.
+  timeout: REPLY_TIMEOUT_MS,
   reconnectionDelayMax: LONGEST_BACKOFF_MS,
 });
 
